@@ -1,0 +1,33 @@
+import { cors } from 'hono/cors';
+import pretty from 'pino-pretty';
+import { createApp, type AppDependencies } from '../src/app';
+import { migrateDatabase } from '../src/database/migrations';
+import { closeDependencies, createDependencies } from '../src/dependencies';
+import { handleNotFound } from '../src/http/errors';
+import { createRouter } from '../src/http/router';
+import { serveUntilSignal } from '../src/http/server';
+import { createLogger } from '../src/logger';
+import { runEntryPoint } from '../src/startup';
+import { createDatabaseIfMissing } from './databases';
+import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from './environment';
+
+await runEntryPoint(async () => {
+  const environment = parseDevEnvironment();
+  const logger = createLogger(environment.LOG_LEVEL, pretty({ singleLine: true, ignore: 'pid,hostname' }));
+  await createDatabaseIfMissing(environment.DATABASE_URL);
+  await migrateDatabase(environment.DATABASE_URL);
+
+  const dependencies: AppDependencies = {
+    ...createDependencies(environment, logger),
+    rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
+  };
+
+  // The browser preview runs on another origin. Phones do not use CORS.
+  const app = createRouter();
+  app.use(cors({ maxAge: 3600 }));
+  app.route('/', createApp(dependencies));
+  app.notFound(handleNotFound);
+
+  await serveUntilSignal(app, environment.PORT, logger);
+  await closeDependencies(dependencies);
+});

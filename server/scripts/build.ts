@@ -1,0 +1,15 @@
+import { build } from 'esbuild';
+import { SERVER_DIRECTORY } from '../src/paths';
+
+await build({
+  absWorkingDir: SERVER_DIRECTORY,
+  entryPoints: { main: 'src/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  logLevel: 'info',
+});

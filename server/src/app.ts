@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+import type { Database } from './database/connection';
+import { createAuthRouter } from './features/auth/handlers';
+import { createHealthRouter } from './features/health/handlers';
+import { createErrorHandler, handleNotFound } from './http/errors';
+import { logRequests } from './http/requestLog';
+import { createRouter, type Router } from './http/router';
+
+export interface AppDependencies {
+  database: Database;
+  logger: Logger;
+  mediaDirectory: string;
+  rateLimitMultiplier: number;
+  trustedProxyCount: number;
+}
+
+export function createApp(dependencies: AppDependencies): Router {
+  const app = createRouter();
+  app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', { type: 'http', scheme: 'bearer' });
+  app.use(logRequests(dependencies.logger));
+  app.onError(createErrorHandler(dependencies.logger));
+  app.notFound(handleNotFound);
+
+  app.route('/', createHealthRouter(dependencies));
+  app.route('/', createAuthRouter(dependencies));
+  return app;
+}

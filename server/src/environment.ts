@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { StartupError } from './startup';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  MEDIA_DIRECTORY: z.string({ error: 'must be the path of the photo directory' }).min(1),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const result = environmentSchema.safeParse(variables);
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+    throw new StartupError(`Invalid environment. ${problems.join('; ')}`);
+  }
+  return result.data;
+}

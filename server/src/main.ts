@@ -1,0 +1,17 @@
+import { createApp } from './app';
+import { migrateDatabase } from './database/migrations';
+import { closeDependencies, createDependencies } from './dependencies';
+import { parseEnvironment } from './environment';
+import { serveUntilSignal } from './http/server';
+import { createLogger } from './logger';
+import { runEntryPoint } from './startup';
+
+await runEntryPoint(async () => {
+  const environment = parseEnvironment(process.env);
+  const logger = createLogger(environment.LOG_LEVEL);
+  await migrateDatabase(environment.DATABASE_URL);
+
+  const dependencies = createDependencies(environment, logger);
+  await serveUntilSignal(createApp(dependencies), environment.PORT, logger);
+  await closeDependencies(dependencies);
+});
