@@ -10,6 +10,7 @@ import { createLogger } from '../src/logger';
 import { runEntryPoint } from '../src/startup';
 import { createDatabaseIfMissing } from './databases';
 import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from './environment';
+import { verifyFakeReceipt } from './fakeReceipts';
 
 await runEntryPoint(async () => {
   const environment = parseDevEnvironment();
@@ -18,7 +19,7 @@ await runEntryPoint(async () => {
   await migrateDatabase(environment.DATABASE_URL);
 
   const dependencies: AppDependencies = {
-    ...createDependencies(environment, logger),
+    ...createDependencies(environment, logger, verifyFakeReceipt),
     rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
   };
 

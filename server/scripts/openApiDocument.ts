@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { parseDevEnvironment } from '../dev/environment';
+import { verifyFakeReceipt } from '../dev/fakeReceipts';
 import packageJson from '../package.json';
 import { createApp } from '../src/app';
 import { closeDependencies, createDependencies } from '../src/dependencies';
@@ -9,7 +10,7 @@ import { SERVER_DIRECTORY } from '../src/paths';
 export const OPENAPI_PATH = path.join(SERVER_DIRECTORY, 'openapi.json');
 
 export async function renderOpenApiDocument(): Promise<string> {
-  const dependencies = createDependencies(parseDevEnvironment(), createLogger('silent'));
+  const dependencies = createDependencies(parseDevEnvironment(), createLogger('silent'), verifyFakeReceipt);
   const document = createApp(dependencies).getOpenAPI31Document({
     openapi: '3.1.0',
     info: { title: 'Overtop API', version: packageJson.version },

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/connection';
 import { createAuthRouter } from './features/auth/handlers';
+import { createEntitlementRouter } from './features/entitlement/handlers';
+import type { VerifyReceipt } from './features/entitlement/receipts/receipt';
 import { createHealthRouter } from './features/health/handlers';
 import { createErrorHandler, handleNotFound } from './http/errors';
 import { logRequests } from './http/requestLog';
@@ -12,6 +14,7 @@ export interface AppDependencies {
   mediaDirectory: string;
   rateLimitMultiplier: number;
   trustedProxyCount: number;
+  verifyReceipt: VerifyReceipt;
 }
 
 export function createApp(dependencies: AppDependencies): Router {
@@ -23,5 +26,6 @@ export function createApp(dependencies: AppDependencies): Router {
 
   app.route('/', createHealthRouter(dependencies));
   app.route('/', createAuthRouter(dependencies));
+  app.route('/', createEntitlementRouter(dependencies));
   return app;
 }

@@ -4,6 +4,8 @@ import { StartupError } from './startup';
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   MEDIA_DIRECTORY: z.string({ error: 'must be the path of the photo directory' }).min(1),
+  // Only the production entry point reads this key; it refuses to start unless the key is valid.
+  GOOGLE_PLAY_PUBLIC_KEY: z.string().default(''),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { afterAll } from 'vitest';
 import { buildTemporaryDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '../../dev/databases';
 import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from '../../dev/environment';
+import { verifyFakeReceipt } from '../../dev/fakeReceipts';
 import { createApp, type AppDependencies } from '../app';
 import { migrateDatabase } from '../database/migrations';
 import { closeDependencies, createDependencies } from '../dependencies';
@@ -20,7 +21,7 @@ export const mediaDirectory = await mkdtemp(path.join(os.tmpdir(), 'overtop-medi
 const environment = parseEnvironment({ DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory });
 
 export const dependencies = {
-  ...createDependencies(environment, createLogger('error')),
+  ...createDependencies(environment, createLogger('error'), verifyFakeReceipt),
   rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
 };
 
