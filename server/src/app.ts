@@ -1,9 +1,12 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/connection';
+import { createAccountRouter } from './features/account/handlers';
 import { createAuthRouter } from './features/auth/handlers';
 import { createEntitlementRouter } from './features/entitlement/handlers';
 import type { VerifyReceipt } from './features/entitlement/receipts/receipt';
 import { createHealthRouter } from './features/health/handlers';
+import { createPhotoRouter } from './features/photos/handlers';
+import { createSyncRouter } from './features/sync/handlers';
 import { createErrorHandler, handleNotFound } from './http/errors';
 import { logRequests } from './http/requestLog';
 import { createRouter, type Router } from './http/router';
@@ -26,6 +29,9 @@ export function createApp(dependencies: AppDependencies): Router {
 
   app.route('/', createHealthRouter(dependencies));
   app.route('/', createAuthRouter(dependencies));
+  app.route('/', createAccountRouter(dependencies));
+  app.route('/', createSyncRouter(dependencies));
+  app.route('/', createPhotoRouter(dependencies));
   app.route('/', createEntitlementRouter(dependencies));
   return app;
 }

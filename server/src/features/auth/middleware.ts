@@ -1,17 +1,32 @@
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import type { Database } from '../../database/connection';
-import { ApiError } from '../../http/errors';
 import type { AppEnv } from '../../http/router';
-import { findSession } from './sessions';
+import { createUnauthorizedError } from './errors';
+import { findSessionByAccessToken, type Session } from './sessions';
+
+async function authenticateRequest(database: Database, context: Context): Promise<Session> {
+  const accessToken = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const session = accessToken && (await findSessionByAccessToken(database, accessToken));
+  if (!session) throw createUnauthorizedError();
+  return session;
+}
 
 /** Answers 401 unless the request has a valid access token, and sets `accountId` and `sessionId`. */
 export function requireAccount(database: Database): MiddlewareHandler<AppEnv> {
   return async (context, next) => {
-    const accessToken = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = accessToken && (await findSession(database, accessToken));
-    if (!session) throw new ApiError(401, 'unauthorized', 'The access token is missing, expired or revoked.');
-    context.set('accountId', session.accountId);
-    context.set('sessionId', session.sessionId);
+    const { accountId, sessionId } = await authenticateRequest(database, context);
+    context.set('accountId', accountId);
+    context.set('sessionId', sessionId);
     await next();
   };
+}
+
+/**
+ * Returns the caller's account id, or null without an Authorization header. An expired token is a 401 rather than
+ * null: otherwise a guest who signs up or in would leave the guest account's data and purchase behind.
+ */
+export async function getCallerId(database: Database, context: Context): Promise<string | null> {
+  if (context.req.header('Authorization') === undefined) return null;
+  const { accountId } = await authenticateRequest(database, context);
+  return accountId;
 }

@@ -1,4 +1,4 @@
-import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** A guest account has no email, passwordHash or recoveryCodeHash. */
 export const accounts = pgTable('accounts', {
@@ -7,6 +7,9 @@ export const accounts = pgTable('accounts', {
   email: text().unique(),
   passwordHash: text(),
   recoveryCodeHash: text(),
+  /** The first part of the account's sync cursors. Restoring a backup replaces it. */
+  syncEpoch: uuid().notNull().defaultRandom(),
+  lastSequenceNumber: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 

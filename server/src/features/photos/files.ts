@@ -1,0 +1,39 @@
+import { link, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** `ownerId` and `photoId` must be validated UUIDs, because they become path segments. */
+export function getPhotoPath(mediaDirectory: string, ownerId: string, photoId: string): string {
+  return path.join(mediaDirectory, ownerId, `${photoId}.jpg`);
+}
+
+/** Replaces the file atomically, so that a concurrent download never reads part of an image. */
+export async function writePhotoFile(photoPath: string, jpegBytes: Uint8Array): Promise<void> {
+  const temporaryPath = `${photoPath}.tmp`;
+  await mkdir(path.dirname(photoPath), { recursive: true });
+  await writeFile(temporaryPath, jpegBytes, { flush: true });
+  await rename(temporaryPath, photoPath);
+}
+
+export function readPhotoFile(photoPath: string): Promise<Uint8Array<ArrayBuffer> | null> {
+  return readFile(photoPath).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return null;
+    throw error;
+  });
+}
+
+/** A hard link copies no bytes, and leaves the source intact if the surrounding transaction rolls back. */
+export async function linkPhotoFile(sourcePath: string, targetPath: string): Promise<void> {
+  await mkdir(path.dirname(targetPath), { recursive: true });
+  await link(sourcePath, targetPath).catch((error: NodeJS.ErrnoException) => {
+    // EEXIST follows an attempt that rolled back, and ENOENT a restore whose media backup lacked the file.
+    if (error.code !== 'EEXIST' && error.code !== 'ENOENT') throw error;
+  });
+}
+
+export async function deletePhotoFile(photoPath: string): Promise<void> {
+  await rm(photoPath, { force: true });
+}
+
+export async function deletePhotoDirectory(mediaDirectory: string, ownerId: string): Promise<void> {
+  await rm(path.join(mediaDirectory, ownerId), { recursive: true, force: true });
+}
