@@ -5,6 +5,7 @@ import { createAuthRouter } from './features/auth/handlers';
 import { createEntitlementRouter } from './features/entitlement/handlers';
 import type { VerifyReceipt } from './features/entitlement/receipts/receipt';
 import { createHealthRouter } from './features/health/handlers';
+import { createLeaderboardRouter } from './features/leaderboard/handlers';
 import { createPhotoRouter } from './features/photos/handlers';
 import { createSyncRouter } from './features/sync/handlers';
 import { createErrorHandler, handleNotFound } from './http/errors';
@@ -33,5 +34,6 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createSyncRouter(dependencies));
   app.route('/', createPhotoRouter(dependencies));
   app.route('/', createEntitlementRouter(dependencies));
+  app.route('/', createLeaderboardRouter(dependencies));
   return app;
 }

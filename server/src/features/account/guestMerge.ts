@@ -2,6 +2,7 @@ import type { QueryExecutor } from '../../database/connection';
 import type { StorageDependencies } from '../../storageDependencies';
 import { lockGuestAccount } from '../auth/queries';
 import { movePurchases } from '../entitlement/purchases';
+import { moveLeaderboardEntries } from '../leaderboard/publishing';
 import { deletePhotoDirectory } from '../photos/files';
 import { copyPhotos } from '../photos/storage';
 import { copyRecords } from '../sync/queries';
@@ -16,6 +17,7 @@ async function mergeGuestAccount(
   await copyRecords(transaction, guestId, accountId);
   await copyPhotos(transaction, mediaDirectory, guestId, accountId);
   await movePurchases(transaction, guestId, accountId);
+  await moveLeaderboardEntries(transaction, guestId, accountId);
   await deleteAccountRows(transaction, guestId);
 }
 

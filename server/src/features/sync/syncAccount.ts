@@ -1,6 +1,7 @@
 import type { QueryExecutor } from '../../database/connection';
 import { ApiError } from '../../http/errors';
 import type { StorageDependencies } from '../../storageDependencies';
+import { withdrawStaleEntries } from '../leaderboard/publishing';
 import { deletePhotos } from '../photos/storage';
 import { formatCursor, parseCursor, type SyncCursor } from './cursor';
 import { listRecordsAfter, listRecordsById, reserveSequenceNumbers, upsertRecords } from './queries';
@@ -29,6 +30,8 @@ async function updateDependentData(
   accountId: string,
   storedRecords: SyncRecord[],
 ): Promise<void> {
+  const pumpkins = storedRecords.filter((record) => record.entityType === 'pumpkin');
+  await withdrawStaleEntries(transaction, accountId, getIds(pumpkins));
   const photoTombstones = storedRecords.filter((record) => record.entityType === 'photo' && record.deleted);
   await deletePhotos(transaction, mediaDirectory, accountId, getIds(photoTombstones));
 }
