@@ -11,6 +11,7 @@ import { runEntryPoint } from '../src/startup';
 import { createDatabaseIfMissing } from './databases';
 import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from './environment';
 import { verifyFakeReceipt } from './fakeReceipts';
+import { seedTestLogins } from './testLogins';
 
 await runEntryPoint(async () => {
   const environment = parseDevEnvironment();
@@ -22,6 +23,7 @@ await runEntryPoint(async () => {
     ...createDependencies(environment, logger, verifyFakeReceipt),
     rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
   };
+  await seedTestLogins(dependencies);
 
   // The browser preview runs on another origin. Phones do not use CORS.
   const app = createRouter();
