@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup';
@@ -14,7 +15,7 @@ export async function serveUntilSignal(app: Router, port: number, logger: Logger
   await once(server.listen(port), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot listen on PORT ${port} (${error.code}).`);
   });
-  logger.info(`Overtop server listening on port ${port}`);
+  logger.info(`Overtop server listening on port ${(server.address() as AddressInfo).port}`);
 
   // The listeners stay installed, because a terminal and npm each deliver the same Ctrl-C.
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
