@@ -1,11 +1,12 @@
 import type { Database } from '../../database/connection';
 import { formatCursor, parseCursor } from './cursor';
-import { listEventNames, normalizeEventName } from './eventNames';
-import { calculateRankings, countEntries, listEntries, listOwnEntries, type Ranking } from './queries';
+import { listEvents, normalizeEventName } from './events';
+import { calculateRankings, listEntries, listOwnEntries, type Ranking } from './queries';
 import type { LeaderboardEntry, LeaderboardPage, LeaderboardQuery, OwnLeaderboardEntry } from './schemas';
 import type { EntryRow } from './tables';
 
 const PAGE_SIZE = 50;
+const MAX_LISTED_EVENT_COUNT = 500;
 
 type RankingsByWeight = Map<number, Ranking>;
 
@@ -26,17 +27,20 @@ export async function getLeaderboardPage(
   const lastRow = pageRows.at(-1);
 
   const weightsLb = [...pageRows, ...ownRows].map((row) => row.weightLb);
-  const [rankings, eventNames, counts] = await Promise.all([
-    calculateRankings(database, scope, weightsLb),
-    listEventNames(database, scope.seasonYear),
-    countEntries(database, scope),
+  const [rankings, events] = await Promise.all([
+    calculateRankings(database, scope, [...weightsLb, 0]),
+    listEvents(database, scope.seasonYear),
   ]);
+  // A weight of 0 lb ranks after every entry, which gives the number of ranked entries without a second scan.
+  const rankAfterLastEntry = rankings.get(0)?.rank ?? 1;
+  const eventsInScope = scope.eventKey ? events.filter((event) => event.eventKey === scope.eventKey) : events;
 
   return {
     entries: pageRows.map((row) => serializeEntry(row, rankings, accountId)),
     ownEntries: ownRows.map((row) => serializeOwnEntry(row, rankings)),
-    eventNames,
-    ...counts,
+    eventNames: events.slice(0, MAX_LISTED_EVENT_COUNT).map((event) => event.name),
+    entryCount: eventsInScope.reduce((total, event) => total + event.entryCount, 0),
+    rankedEntryCount: rankAfterLastEntry - 1,
     nextCursor: lastRow && rows.length > PAGE_SIZE ? formatCursor(lastRow) : null,
   };
 }

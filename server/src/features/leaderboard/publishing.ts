@@ -5,7 +5,7 @@ import { lockAccount } from '../auth/queries';
 import { listRecordsById } from '../sync/queries';
 import type { SyncRecord } from '../sync/recordSchemas';
 import { syncRecords } from '../sync/tables';
-import { normalizeEventName } from './eventNames';
+import { normalizeEventName } from './events';
 import type { PublishRequest } from './schemas';
 import { leaderboardEntries, type EntryRow } from './tables';
 

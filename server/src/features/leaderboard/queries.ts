@@ -1,7 +1,7 @@
-import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import type { Cursor } from './cursor';
-import { leaderboardEntries, type EntryRow } from './tables';
+import { IS_RANKED, leaderboardEntries, type EntryRow } from './tables';
 
 /** The entries that are ranked against each other: a season, or one event of it. */
 export interface Scope {
@@ -15,12 +15,6 @@ export interface Ranking {
   nextBetterRank: { rank: number; weightLb: number } | null;
 }
 
-interface EntryCounts {
-  entryCount: number;
-  rankedEntryCount: number;
-}
-
-const IS_RANKED = eq(leaderboardEntries.resultType, 'official');
 const HEAVIEST_FIRST = [desc(leaderboardEntries.weightLb), desc(leaderboardEntries.id)];
 
 function matchScope({ seasonYear, eventKey }: Scope): SQL | undefined {
@@ -51,14 +45,6 @@ export function listOwnEntries(executor: QueryExecutor, scope: Scope, accountId:
     .from(leaderboardEntries)
     .where(and(matchScope(scope), eq(leaderboardEntries.accountId, accountId)))
     .orderBy(...HEAVIEST_FIRST);
-}
-
-export async function countEntries(executor: QueryExecutor, scope: Scope): Promise<EntryCounts> {
-  const [counts = { entryCount: 0, rankedEntryCount: 0 }] = await executor
-    .select({ entryCount: count(), rankedEntryCount: sql`count(*) FILTER (WHERE ${IS_RANKED})`.mapWith(Number) })
-    .from(leaderboardEntries)
-    .where(matchScope(scope));
-  return counts;
 }
 
 /**

@@ -1,7 +1,11 @@
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, smallint, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from '../auth/tables';
 
 export const RESULT_TYPES = ['official', 'exhibition', 'damaged', 'unofficial'] as const;
+
+/** The condition of the partial indexes. A query must contain it to use them. */
+export const IS_RANKED = sql`result_type = 'official'`;
 
 export const leaderboardEntries = pgTable(
   'leaderboard_entries',
@@ -21,11 +25,12 @@ export const leaderboardEntries = pgTable(
     pumpkinLabel: text().notNull(),
     publishedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
-  ({ id, accountId, pumpkinId, seasonYear, weightLb, resultType, competitionName, eventKey }) => [
+  ({ id, accountId, pumpkinId, seasonYear, weightLb, competitionName, eventKey }) => [
     unique('leaderboard_entries_pumpkin_unique').on(accountId, pumpkinId),
-    // The trailing resultType lets PostgreSQL count ranks with an index-only scan.
-    index('leaderboard_entries_season_index').on(seasonYear, weightLb, id, resultType),
-    index('leaderboard_entries_event_index').on(seasonYear, eventKey, weightLb, id, resultType),
+    index('leaderboard_entries_season_index').on(seasonYear, weightLb, id),
+    index('leaderboard_entries_event_index').on(seasonYear, eventKey, weightLb, id),
+    index('leaderboard_entries_season_rank_index').on(seasonYear, weightLb).where(IS_RANKED),
+    index('leaderboard_entries_event_rank_index').on(seasonYear, eventKey, weightLb).where(IS_RANKED),
     index('leaderboard_entries_event_name_index').on(seasonYear, eventKey, competitionName),
   ],
 );

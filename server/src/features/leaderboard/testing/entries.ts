@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { buildPumpkin } from '../../../../dev/recordBuilders';
 import { createAuthenticatedClient, database } from '../../../testing/testServer';
-import { normalizeEventName } from '../eventNames';
+import { normalizeEventName } from '../events';
 import { leaderboardEntries } from '../tables';
 
 const DEFAULT_FIELDS = {
