@@ -8,6 +8,7 @@ import { createRouter } from '../src/http/router';
 import { serveUntilSignal } from '../src/http/server';
 import { createLogger } from '../src/logger';
 import { runEntryPoint } from '../src/startup';
+import { createSourceWorkerPool } from './aiWorkerPool';
 import { createDatabaseIfMissing } from './databases';
 import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from './environment';
 import { verifyFakeReceipt } from './fakeReceipts';
@@ -21,6 +22,7 @@ await runEntryPoint(async () => {
 
   const dependencies: AppDependencies = {
     ...createDependencies(environment, logger, verifyFakeReceipt),
+    aiWorkerPool: createSourceWorkerPool(environment, logger),
     rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
   };
   await seedTestLogins(dependencies);

@@ -3,7 +3,7 @@ import { SERVER_DIRECTORY } from '../src/paths';
 
 await build({
   absWorkingDir: SERVER_DIRECTORY,
-  entryPoints: { main: 'src/main.ts', finishRestore: 'src/finishRestore.ts' },
+  entryPoints: { main: 'src/main.ts', aiWorker: 'src/features/ai/worker.ts', finishRestore: 'src/finishRestore.ts' },
   outdir: 'dist',
   bundle: true,
   packages: 'external',

@@ -1,11 +1,13 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/connection';
 import { createAccountRouter } from './features/account/handlers';
+import type { AiWorkerPool } from './features/ai/workerPool';
 import { createAuthRouter } from './features/auth/handlers';
 import { createEntitlementRouter } from './features/entitlement/handlers';
 import type { VerifyReceipt } from './features/entitlement/receipts/receipt';
 import { createHealthRouter } from './features/health/handlers';
 import { createLeaderboardRouter } from './features/leaderboard/handlers';
+import { createPhotoEstimateRouter } from './features/photoEstimate/handlers';
 import { createPhotoRouter } from './features/photos/handlers';
 import { createSyncRouter } from './features/sync/handlers';
 import { createErrorHandler, handleNotFound } from './http/errors';
@@ -13,6 +15,7 @@ import { logRequests } from './http/requestLog';
 import { createRouter, type Router } from './http/router';
 
 export interface AppDependencies {
+  aiWorkerPool: AiWorkerPool;
   database: Database;
   logger: Logger;
   mediaDirectory: string;
@@ -35,5 +38,6 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createPhotoRouter(dependencies));
   app.route('/', createEntitlementRouter(dependencies));
   app.route('/', createLeaderboardRouter(dependencies));
+  app.route('/', createPhotoEstimateRouter(dependencies));
   return app;
 }

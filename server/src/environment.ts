@@ -1,5 +1,9 @@
+import os from 'node:os';
 import { z } from 'zod';
 import { StartupError } from './startup';
+
+/** Half of the cores, so that requests keep the others, and at most 4, because each thread loads its own models. */
+const DEFAULT_AI_THREAD_COUNT = Math.min(4, Math.ceil(os.availableParallelism() / 2));
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -8,6 +12,7 @@ const environmentSchema = z.object({
   GOOGLE_PLAY_PUBLIC_KEY: z.string().default(''),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  AI_THREAD_COUNT: z.coerce.number().int().min(1).default(DEFAULT_AI_THREAD_COUNT),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });
 

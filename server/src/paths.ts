@@ -4,3 +4,5 @@ import path from 'node:path';
 export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
 export const MIGRATIONS_DIRECTORY = path.join(SERVER_DIRECTORY, 'migrations');
+
+export const AI_WORKER_BUNDLE_PATH = path.join(SERVER_DIRECTORY, 'dist', 'aiWorker.js');

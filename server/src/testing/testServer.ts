@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll } from 'vitest';
+import { createSourceWorkerPool } from '../../dev/aiWorkerPool';
 import { buildTemporaryDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '../../dev/databases';
 import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from '../../dev/environment';
 import { verifyFakeReceipt } from '../../dev/fakeReceipts';
@@ -22,6 +23,7 @@ const environment = parseEnvironment({ DATABASE_URL: databaseUrl, MEDIA_DIRECTOR
 
 export const dependencies = {
   ...createDependencies(environment, createLogger('error'), verifyFakeReceipt),
+  aiWorkerPool: createSourceWorkerPool(environment, createLogger('error')),
   rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
 };
 
