@@ -10,6 +10,7 @@ import { createLogger } from '../src/logger';
 import { runEntryPoint } from '../src/startup';
 import { createSourceWorkerPool } from './aiWorkerPool';
 import { createDatabaseIfMissing } from './databases';
+import { seedDemoLeaderboard } from './demoLeaderboard';
 import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from './environment';
 import { verifyFakeReceipt } from './fakeReceipts';
 import { seedTestLogins } from './testLogins';
@@ -26,6 +27,7 @@ await runEntryPoint(async () => {
     rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
   };
   await seedTestLogins(dependencies);
+  await seedDemoLeaderboard(dependencies.database, new Date().getFullYear());
 
   // The browser preview runs on another origin. Phones do not use CORS.
   const app = createRouter();

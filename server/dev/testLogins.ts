@@ -7,6 +7,7 @@ import { syncAccount } from '../src/features/sync/syncAccount';
 import { buildDemoGarden } from './demoGarden/demoGarden';
 import { DEMO_PHOTOS } from './demoGarden/journal';
 import { renderPatchScene } from './demoGarden/patchScene';
+import { publishDemoPumpkin } from './demoLeaderboard';
 
 interface TestLogin {
   email: string;
@@ -28,7 +29,10 @@ async function seedTestLogin(dependencies: AppDependencies, { email, displayName
   for (const photo of DEMO_PHOTOS) {
     await storePhoto(dependencies, accountId, photo.id, await renderPatchScene(photo.scene));
   }
-  if (isPro) await savePurchase(database, accountId, 'apple', { purchaseId: 'demo', purchasedAt: new Date() });
+  if (isPro) {
+    await savePurchase(database, accountId, 'apple', { purchaseId: 'demo', purchasedAt: new Date() });
+    await publishDemoPumpkin(database, accountId, displayName);
+  }
   // The credentials come last, so that an interrupted run is repeated at the next start.
   await signUp(database, { email, password: TEST_PASSWORD }, accountId);
 }
