@@ -3,6 +3,7 @@ import type { Database } from './database/connection';
 import { createAccountRouter } from './features/account/handlers';
 import type { AiWorkerPool } from './features/ai/workerPool';
 import { createAuthRouter } from './features/auth/handlers';
+import { createDiagnosisRouter } from './features/diagnosis/handlers';
 import { createEntitlementRouter } from './features/entitlement/handlers';
 import type { VerifyReceipt } from './features/entitlement/receipts/receipt';
 import { createHealthRouter } from './features/health/handlers';
@@ -39,5 +40,6 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createEntitlementRouter(dependencies));
   app.route('/', createLeaderboardRouter(dependencies));
   app.route('/', createPhotoEstimateRouter(dependencies));
+  app.route('/', createDiagnosisRouter(dependencies));
   return app;
 }

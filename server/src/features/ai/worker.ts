@@ -1,7 +1,8 @@
 // Entry point of the worker threads. A task's input and result are structured clones, so it returns refusals as values.
+import { classifyLeafPhotos } from '../diagnosis/leafClassifier';
 import { estimateFromCrops } from '../photoEstimate/estimateTask';
 
-const TASK_FUNCTIONS = { estimateFromCrops };
+const TASK_FUNCTIONS = { classifyLeafPhotos, estimateFromCrops };
 
 export type TaskName = keyof typeof TASK_FUNCTIONS;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof TASK_FUNCTIONS)[Name]>[0];

@@ -1,0 +1,143 @@
+import type { CatalogueEntry } from './types';
+
+export const PESTS: CatalogueEntry[] = [
+  {
+    id: 'squash_vine_borer',
+    name: 'Squash vine borer',
+    signs: 'A wilting vine with holes and damp sawdust near its base, and a cream grub inside.',
+    check: 'Follow the wilting vine back to the stump, looking for a hole with damp sawdust.',
+    actions: [
+      'Find the hole with sawdust, slit the vine lengthwise there and take out the grub.',
+      'Bury the cut under moist soil so that the vine can root again.',
+      'Set out yellow bowls of water, which show when the orange and black moths are flying.',
+      'When you see one, treat the vines with a labelled product in the evening, after the bees have left.',
+    ],
+    suggestedTask: { type: 'other', note: 'Search the vines for borer holes and take out grubs' },
+    cues: {
+      decisive: [['borer'], ['frass'], ['larva', 'vine'], ['larva', 'stem']],
+      strong: [
+        ['hole', 'crown'],
+        ['hole', 'vine'],
+        ['hole', 'stem'],
+        ['larva'],
+        ['moth'],
+        ['tunnel', 'vine'],
+        ['tunnel', 'stem'],
+        ['insect', 'orange', 'black'],
+      ],
+      weak: [['wilt'], ['collapse']],
+      context: [['crown'], ['vine'], ['sudden'], ['noRecovery']],
+    },
+  },
+  {
+    id: 'cucumber_beetles',
+    name: 'Cucumber beetles',
+    signs: 'Small yellow beetles with black stripes or spots that chew leaves, flowers and fruit.',
+    check: 'Look inside open flowers in the morning for small yellow and black beetles.',
+    actions: [
+      'Look for them two or three times a week, because they carry bacterial wilt.',
+      'Keep young plants under row cover until they flower.',
+      'If you need to spray, use a labelled product in the evening to spare the bees.',
+    ],
+    suggestedTask: { type: 'other', note: 'Check flowers and leaves for cucumber beetles' },
+    cues: {
+      decisive: [['cucumberBeetle'], ['insect', 'stripe'], ['insect', 'yellow', 'black']],
+      strong: [['beetle'], ['chew', 'leaf'], ['chew', 'flower'], ['hole', 'leaf'], ['insect', 'flower']],
+      weak: [['chew'], ['insect'], ['insect', 'yellow'], ['hole', 'flower']],
+      context: [],
+    },
+  },
+  {
+    id: 'squash_bug',
+    name: 'Squash bugs',
+    signs: 'Clusters of bronze eggs and flat gray-brown bugs. Leaves they feed on wilt, blacken and go brittle.',
+    check: 'Turn leaves over and look between the veins for clusters of bronze eggs.',
+    actions: [
+      'Crush the egg clusters, or lift them off with tape.',
+      'Lay boards by the plant overnight and collect the adults from under them at dawn.',
+      'Go after the young gray nymphs, which are the easiest to kill. These bugs carry yellow vine decline.',
+    ],
+    suggestedTask: { type: 'other', note: 'Crush squash bug eggs under the leaves' },
+    cues: {
+      decisive: [['squashBug'], ['egg', 'bronze'], ['insect', 'shield']],
+      strong: [['egg'], ['nymph'], ['insect', 'gray'], ['insect', 'brown'], ['black', 'dry']],
+      weak: [['insect'], ['egg', 'brown']],
+      context: [['wilt'], ['underside'], ['cluster']],
+    },
+  },
+  {
+    id: 'spider_mites',
+    name: 'Spider mites',
+    signs: 'Fine pale stippling, then bronzed, dry leaves, with delicate webbing underneath.',
+    check: 'Tap a stippled leaf over white paper and watch for moving specks.',
+    actions: [
+      'Confirm it: look for webbing under the leaves, or tap one over white paper and watch for moving specks.',
+      'Rinse the undersides of the leaves every few days.',
+      'If they persist, use insecticidal soap or oil in the cool of the day. Oil and sulfur together burn leaves.',
+      'Avoid broad-spectrum insecticides, which kill the predators that eat mites.',
+    ],
+    suggestedTask: { type: 'spray', note: 'Spider mites: rinse under the leaves' },
+    cues: {
+      decisive: [['mite'], ['web'], ['stipple'], ['speck', 'moving']],
+      strong: [
+        ['bronze', 'leaf'],
+        ['insect', 'red', 'small'],
+        ['speck', 'red'],
+      ],
+      weak: [
+        ['speck', 'small'],
+        ['speck', 'yellow'],
+        ['speck', 'pale'],
+        ['dry', 'leaf'],
+        ['insect', 'small'],
+      ],
+      context: [['underside'], ['heat']],
+    },
+  },
+  {
+    id: 'aphids',
+    name: 'Aphids',
+    signs:
+      'Crowds of soft, pinhead-sized insects under curled, sticky leaves. Their color runs from yellow to nearly black.',
+    check: 'Uncurl a few young leaves and look for tiny soft insects, or ants tending them.',
+    actions: [
+      'Hose them off the undersides of the leaves.',
+      'Use insecticidal soap on colonies that come back.',
+      'Spare the ladybugs and lacewings that eat them.',
+      'Watch new leaves for mottling, since aphids carry mosaic viruses.',
+    ],
+    suggestedTask: { type: 'spray', note: 'Aphids: hose off or use insecticidal soap' },
+    cues: {
+      decisive: [['aphid'], ['honeydew']],
+      strong: [['sticky', 'leaf'], ['ant'], ['insect', 'green'], ['insect', 'soft'], ['insect', 'small', 'black']],
+      weak: [['insect'], ['insect', 'small'], ['curl'], ['sticky']],
+      context: [['underside'], ['cluster'], ['newGrowth']],
+    },
+  },
+  {
+    id: 'rodent_damage',
+    name: 'Rodent damage or bottom rot',
+    signs: 'Tooth marks low on the fruit, or stalled growth with liquid seeping from underneath.',
+    check: 'Feel all around the bottom edge of the fruit for tooth marks, tunnels or wetness.',
+    actions: [
+      'Feel around the bottom edge for soft or wet places, without rocking the fruit.',
+      'Keep any wound clean and dry, and clear away cover where mice can hide.',
+      'Set young fruit on sand or belting that drains well and stops tunneling.',
+    ],
+    suggestedTask: { type: 'other', note: 'Check around the fruit for gnawing and seepage' },
+    cues: {
+      decisive: [['rodent'], ['toothMark']],
+      strong: [
+        ['chew', 'fruit'],
+        ['ooze', 'underside'],
+        ['rot', 'underside'],
+        ['soft', 'underside', 'fruit'],
+        ['wet', 'underside', 'fruit'],
+        ['tunnel', 'fruit'],
+        ['tunnel', 'underside'],
+      ],
+      weak: [['stalled'], ['hole', 'fruit'], ['tunnel'], ['ooze', 'fruit'], ['rot', 'fruit'], ['soft', 'fruit']],
+      context: [['odor']],
+    },
+  },
+];
