@@ -1,3 +1,4 @@
+import { except } from 'hono/combine';
 import { cors } from 'hono/cors';
 import pretty from 'pino-pretty';
 import { createApp, type AppDependencies } from '../src/app';
@@ -29,9 +30,9 @@ await runEntryPoint(async () => {
   await seedTestLogins(dependencies);
   await seedDemoLeaderboard(dependencies.database, new Date().getFullYear());
 
-  // The browser preview runs on another origin. Phones do not use CORS.
+  // The browser preview runs on another origin. Phones send no Origin header and need no CORS.
   const app = createRouter();
-  app.use(cors({ maxAge: 3600 }));
+  app.use(except((context) => !context.req.header('Origin'), cors({ maxAge: 3600 })));
   app.route('/', createApp(dependencies));
   app.notFound(handleNotFound);
 

@@ -10,7 +10,7 @@ const environmentSchema = z.object({
   MEDIA_DIRECTORY: z.string({ error: 'must be the path of the photo directory' }).min(1),
   // Only the production entry point reads this key; it refuses to start unless the key is valid.
   GOOGLE_PLAY_PUBLIC_KEY: z.string().default(''),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  PORT: z.string().min(1).pipe(z.coerce.number<string>().int().min(0).max(65_535)).default(8787),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   AI_THREAD_COUNT: z.coerce.number().int().min(1).default(DEFAULT_AI_THREAD_COUNT),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

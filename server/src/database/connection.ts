@@ -6,6 +6,8 @@ import { StartupError } from '../startup';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or one of its transactions. */
@@ -16,7 +18,18 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   // An 'error' event without a listener ends the process. The pool's own event covers idle connections only.
   pool.on('error', (error) => logger.debug({ error }, 'Idle PostgreSQL connection removed from the pool'));
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'PostgreSQL connection lost')));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle does not release its connection when BEGIN fails, so each PostgreSQL restart could shrink the pool.
+  database.transaction = async (task, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 /** Runs `task` on a dedicated connection. Throws StartupError if PostgreSQL does not accept the connection. */

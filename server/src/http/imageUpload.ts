@@ -14,7 +14,11 @@ const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 export const imageFileSchema = z.file().openapi({ type: 'string', format: 'binary' });
 
 function throwInvalidImageError(): never {
-  throw new ApiError(422, 'invalid_image', 'The file is not a readable JPEG, PNG or WebP image.');
+  throw new ApiError(
+    422,
+    'invalid_image',
+    'We could not read this photo. Take it again, or choose a JPEG, PNG or WebP image.',
+  );
 }
 
 /**

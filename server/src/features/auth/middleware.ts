@@ -2,19 +2,20 @@ import type { Context, MiddlewareHandler } from 'hono';
 import type { Database } from '../../database/connection';
 import type { AppEnv } from '../../http/router';
 import { createUnauthorizedError } from './errors';
-import { findSessionByAccessToken, type Session } from './sessions';
+import { prepareSessionLookup, type FindSession, type Session } from './sessions';
 
-async function authenticateRequest(database: Database, context: Context): Promise<Session> {
+async function authenticateRequest(findSession: FindSession, context: Context): Promise<Session> {
   const accessToken = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const session = accessToken && (await findSessionByAccessToken(database, accessToken));
+  const session = accessToken && (await findSession(accessToken));
   if (!session) throw createUnauthorizedError();
   return session;
 }
 
 /** Answers 401 unless the request has a valid access token, and sets `accountId` and `sessionId`. */
 export function requireAccount(database: Database): MiddlewareHandler<AppEnv> {
+  const findSession = prepareSessionLookup(database);
   return async (context, next) => {
-    const { accountId, sessionId } = await authenticateRequest(database, context);
+    const { accountId, sessionId } = await authenticateRequest(findSession, context);
     context.set('accountId', accountId);
     context.set('sessionId', sessionId);
     await next();
@@ -27,6 +28,6 @@ export function requireAccount(database: Database): MiddlewareHandler<AppEnv> {
  */
 export async function getCallerId(database: Database, context: Context): Promise<string | null> {
   if (context.req.header('Authorization') === undefined) return null;
-  const { accountId } = await authenticateRequest(database, context);
+  const { accountId } = await authenticateRequest(prepareSessionLookup(database), context);
   return accountId;
 }

@@ -36,13 +36,21 @@ export function createSession(executor: QueryExecutor, accountId: string): Promi
   return issueTokens(executor, { accountId, sessionId: randomUUID() }, null);
 }
 
-export async function findSessionByAccessToken(database: Database, accessToken: string): Promise<Session | undefined> {
+export type FindSession = (accessToken: string) => Promise<Session | undefined>;
+
+/** The lookup runs on every request, so its statement is prepared once. */
+export function prepareSessionLookup(database: Database): FindSession {
   const isUnexpired = gt(tokenPairs.issuedAt, sql`now() - ${ACCESS_TOKEN_LIFETIME}`);
-  const [session] = await database
+  const statement = database
     .select(SESSION_COLUMNS)
     .from(tokenPairs)
-    .where(and(eq(tokenPairs.accessTokenHash, hashToken(accessToken)), isUnexpired));
-  return session;
+    .where(and(eq(tokenPairs.accessTokenHash, sql.placeholder('accessTokenHash')), isUnexpired))
+    .prepare('find_session');
+
+  return async (accessToken) => {
+    const [session] = await statement.execute({ accessTokenHash: hashToken(accessToken) });
+    return session;
+  };
 }
 
 async function findSessionByRefreshToken(executor: QueryExecutor, refreshToken: string): Promise<Session | undefined> {

@@ -25,15 +25,19 @@ export async function deletePhotoRows(executor: QueryExecutor, ownerId: string, 
   await executor.delete(photoFiles).where(and(eq(photoFiles.ownerId, ownerId), inArray(photoFiles.id, photoIds)));
 }
 
-/** Copies the rows of the photos that the target account neither has nor has deleted, and returns their ids. */
+/** Copies the rows of the photos that the target account lacks, and returns their ids. */
 export async function copyPhotoRows(executor: QueryExecutor, sourceId: string, targetId: string): Promise<string[]> {
   const { rows } = await executor.execute<{ id: string }>(sql`
     INSERT INTO photo_files (owner_id, id, quota_bytes)
-    SELECT ${targetId}, id, quota_bytes FROM photo_files
-    WHERE owner_id = ${sourceId} AND NOT EXISTS (
-      SELECT FROM sync_records WHERE owner_id = ${targetId} AND id = photo_files.id AND record->>'deleted' = 'true'
-    )
+    SELECT ${targetId}, id, quota_bytes FROM photo_files WHERE owner_id = ${sourceId}
     ON CONFLICT DO NOTHING
     RETURNING id`);
+  return rows.map((row) => row.id);
+}
+
+export async function listTombstonedPhotoIds(executor: QueryExecutor, ownerId: string): Promise<string[]> {
+  const { rows } = await executor.execute<{ id: string }>(sql`
+    SELECT id FROM photo_files JOIN sync_records USING (owner_id, id)
+    WHERE owner_id = ${ownerId} AND record->>'deleted' = 'true'`);
   return rows.map((row) => row.id);
 }

@@ -6,7 +6,7 @@ import type { StorageDependencies } from '../../storageDependencies';
 import { lockAccount } from '../auth/queries';
 import { listRecordsById } from '../sync/queries';
 import { deletePhotoFile, getPhotoPath, linkPhotoFile, writePhotoFile } from './files';
-import { copyPhotoRows, deletePhotoRows, sumQuotaBytes, upsertPhotoRow } from './queries';
+import { copyPhotoRows, deletePhotoRows, listTombstonedPhotoIds, sumQuotaBytes, upsertPhotoRow } from './queries';
 
 const MAX_STORAGE_GIGABYTES = 5;
 const MAX_STORAGE_BYTES = MAX_STORAGE_GIGABYTES * 1024 ** 3;
@@ -61,6 +61,7 @@ export async function deletePhotos(
   await Promise.all(photoIds.map((photoId) => deletePhotoFile(getPhotoPath(mediaDirectory, ownerId, photoId))));
 }
 
+/** Call it after the records have been merged: a tombstone from either account then deletes the other's file. */
 export async function copyPhotos(
   transaction: QueryExecutor,
   mediaDirectory: string,
@@ -71,4 +72,5 @@ export async function copyPhotos(
     const sourcePath = getPhotoPath(mediaDirectory, sourceId, photoId);
     await linkPhotoFile(sourcePath, getPhotoPath(mediaDirectory, targetId, photoId));
   }
+  await deletePhotos(transaction, mediaDirectory, targetId, await listTombstonedPhotoIds(transaction, targetId));
 }

@@ -4,28 +4,28 @@ import type { ValidatedChanges } from './validateChanges';
 
 const MAX_RECORD_COUNT = 500_000;
 
-const RECORD_LIMIT_MESSAGE = `The account has reached its limit of ${MAX_RECORD_COUNT.toLocaleString('en-US')} records.`;
-
 /** Rejects the new records that do not fit in the account. Edits and deletions of stored records always fit. */
 export async function enforceRecordLimit(
-  transaction: QueryExecutor,
+  executor: QueryExecutor,
   accountId: string,
   lastSequenceNumber: number,
   changes: ValidatedChanges,
+  maxRecordCount: number = MAX_RECORD_COUNT,
 ): Promise<ValidatedChanges> {
   // Every record has used a sequence number, so most accounts are provably under the limit without a count.
-  if (lastSequenceNumber + changes.records.length <= MAX_RECORD_COUNT) return changes;
+  if (lastSequenceNumber + changes.records.length <= maxRecordCount) return changes;
 
   const pushedIds = changes.records.map((record) => record.id);
-  const storedRecords = await listRecordsById(transaction, accountId, pushedIds);
+  const storedRecords = await listRecordsById(executor, accountId, pushedIds);
   const storedIds = new Set(storedRecords.map((record) => record.id));
   const newIds = pushedIds.filter((id) => !storedIds.has(id));
   if (newIds.length === 0) return changes;
 
-  const availableCount = Math.max(0, MAX_RECORD_COUNT - (await countRecords(transaction, accountId)));
+  const availableCount = Math.max(0, maxRecordCount - (await countRecords(executor, accountId)));
   const excessIds = newIds.slice(availableCount);
+  const message = `The account has reached its limit of ${maxRecordCount.toLocaleString('en-US')} records.`;
   return {
     records: changes.records.filter((record) => !excessIds.includes(record.id)),
-    rejectedChanges: [...changes.rejectedChanges, ...excessIds.map((id) => ({ id, message: RECORD_LIMIT_MESSAGE }))],
+    rejectedChanges: [...changes.rejectedChanges, ...excessIds.map((id) => ({ id, message }))],
   };
 }

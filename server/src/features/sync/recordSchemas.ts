@@ -185,7 +185,7 @@ const tombstoneSchema = z.object({
   deleted: z.literal(true),
 });
 
-export const syncRecordSchema = z.discriminatedUnion('deleted', [liveRecordSchema, tombstoneSchema]);
+export const syncRecordSchema = z.compile(z.discriminatedUnion('deleted', [liveRecordSchema, tombstoneSchema]));
 
 /** The same union as published. An OpenAPI discriminator must be a string, which `deleted` is not. */
 export const syncRecordComponent = z

@@ -1,13 +1,11 @@
-import type { QueryExecutor } from '../../database/connection';
 import { ApiError } from '../../http/errors';
 import type { StorageDependencies } from '../../storageDependencies';
-import { withdrawStaleEntries } from '../leaderboard/publishing';
-import { deletePhotos } from '../photos/storage';
 import { formatCursor, parseCursor, type SyncCursor } from './cursor';
-import { listRecordsAfter, listRecordsById, reserveSequenceNumbers, upsertRecords } from './queries';
+import { hasDependentData, updateDependentData } from './dependentData';
+import { getHeadCursor, listRecordsById, readPage, upsertRecords, type Page, type WriteResult } from './queries';
 import { enforceRecordLimit } from './recordLimit';
 import type { SyncRecord } from './recordSchemas';
-import { MAX_BATCH_SIZE, type SyncRequest, type SyncResponse } from './routes';
+import type { SyncRequest, SyncResponse } from './routes';
 import { validateChanges } from './validateChanges';
 
 /** Returns the sequence number to read after. Throws a 409 ApiError if `since` is not from this account's history. */
@@ -24,59 +22,56 @@ function getIds(records: SyncRecord[]): string[] {
   return records.map((record) => record.id);
 }
 
-async function updateDependentData(
-  transaction: QueryExecutor,
-  mediaDirectory: string,
+/** Stores `records` and, atomically with them, removes the leaderboard entries and photo files that they invalidate. */
+function storeRecords(
+  { database, mediaDirectory }: StorageDependencies,
   accountId: string,
-  storedRecords: SyncRecord[],
-): Promise<void> {
-  const pumpkins = storedRecords.filter((record) => record.entityType === 'pumpkin');
-  await withdrawStaleEntries(transaction, accountId, getIds(pumpkins));
-  const photoTombstones = storedRecords.filter((record) => record.entityType === 'photo' && record.deleted);
-  await deletePhotos(transaction, mediaDirectory, accountId, getIds(photoTombstones));
+  records: SyncRecord[],
+): Promise<WriteResult> {
+  // Most batches affect nothing else, and save the two round trips of an explicit transaction.
+  if (!records.some(hasDependentData)) return upsertRecords(database, accountId, records);
+
+  return database.transaction(async (transaction) => {
+    const result = await upsertRecords(transaction, accountId, records);
+    await updateDependentData(transaction, mediaDirectory, accountId, result.storedRecords);
+    return result;
+  });
 }
 
-/** Stores the pushed changes and reads the next page, in one transaction. */
-export function syncAccount(
-  { database, mediaDirectory }: StorageDependencies,
+/** Stores the pushed changes and returns the next page of the account's records. */
+export async function syncAccount(
+  dependencies: StorageDependencies,
   accountId: string,
   { since, changes }: SyncRequest,
 ): Promise<SyncResponse> {
+  const { database } = dependencies;
+  const head = await getHeadCursor(database, accountId);
+  const startSequenceNumber = getStartSequenceNumber(since, head);
+
   const serverTime = new Date();
   const validChanges = validateChanges(changes, accountId, serverTime);
+  const { records, rejectedChanges } = await enforceRecordLimit(database, accountId, head.sequenceNumber, validChanges);
+  const { baseSequenceNumber, storedRecords } =
+    records.length > 0
+      ? await storeRecords(dependencies, accountId, records)
+      : { baseSequenceNumber: head.sequenceNumber, storedRecords: [] };
 
-  return database.transaction(async (transaction) => {
-    const head = await reserveSequenceNumbers(transaction, accountId, validChanges.records.length);
-    const startSequenceNumber = getStartSequenceNumber(since, head);
+  // If no other write lies between the cursor and this one, the page is what was just stored.
+  const page: Page =
+    startSequenceNumber === baseSequenceNumber
+      ? { records: storedRecords, lastSequenceNumber: baseSequenceNumber + records.length, hasMore: false }
+      : await readPage(database, accountId, startSequenceNumber);
 
-    const { records, rejectedChanges } = await enforceRecordLimit(
-      transaction,
-      accountId,
-      head.sequenceNumber,
-      validChanges,
-    );
-    const storedIds = await upsertRecords(transaction, accountId, records, head.sequenceNumber);
-    const storedRecords = records.filter((record) => storedIds.has(record.id));
-    await updateDependentData(transaction, mediaDirectory, accountId, storedRecords);
+  // The stored version of a record that lost can lie before the cursor, where no page would deliver it.
+  const settledIds = new Set(getIds([...storedRecords, ...page.records]));
+  const conflictIds = getIds(records).filter((id) => !settledIds.has(id));
+  const conflictRecords = await listRecordsById(database, accountId, conflictIds);
 
-    const rows = await listRecordsAfter(transaction, accountId, startSequenceNumber, MAX_BATCH_SIZE + 1);
-    const pageRows = rows.slice(0, MAX_BATCH_SIZE);
-    const pageRecords = pageRows.map((row) => row.record);
-
-    // The stored version of a record that lost can lie before the cursor, where no page would deliver it.
-    const pageIds = new Set(getIds(pageRecords));
-    const conflictIds = getIds(records).filter((id) => !storedIds.has(id) && !pageIds.has(id));
-    const conflictRecords = await listRecordsById(transaction, accountId, conflictIds);
-
-    return {
-      serverTime: serverTime.toISOString(),
-      changes: [...pageRecords, ...conflictRecords],
-      cursor: formatCursor({
-        epoch: head.epoch,
-        sequenceNumber: pageRows.at(-1)?.sequenceNumber ?? startSequenceNumber,
-      }),
-      hasMore: rows.length > MAX_BATCH_SIZE,
-      rejectedChanges,
-    };
-  });
+  return {
+    serverTime: serverTime.toISOString(),
+    changes: [...page.records, ...conflictRecords],
+    cursor: formatCursor({ epoch: head.epoch, sequenceNumber: page.lastSequenceNumber }),
+    hasMore: page.hasMore,
+    rejectedChanges,
+  };
 }
