@@ -1,0 +1,13 @@
+const { expo } = require('../app.json');
+
+// The dev entry runs in Expo Go and in a browser, so the native build settings do not apply.
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  web: { output: 'single' },
+};
