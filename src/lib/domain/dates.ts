@@ -1,0 +1,29 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { LocalDate } from './records';
+
+/** Returns the calendar date of an instant in the device's time zone. */
+export function toLocalDate(instant: Date): LocalDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
+  return toLocalDate(addMonths(parseISO(date), monthCount));
+}
+
+/** Negative when toDate is before fromDate. */
+export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+}
+
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
