@@ -1,0 +1,54 @@
+import type { FormulaId } from '@common/weightFormula';
+import { and, eq, max, ne, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/lib/db/database';
+import { pumpkins } from '@/lib/db/recordTables';
+import { addEstimate, type EstimatedMeasurement } from '@/lib/domain/estimate';
+import { summarizePumpkin, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
+import type { Plant, Pumpkin } from '@/lib/domain/records';
+
+import { listMeasurements, listRecentMeasurements } from './measurementRepository';
+import { getRecord, listIds, listRecords } from './recordStorage';
+
+export interface PumpkinHistory {
+  pumpkin: Pumpkin;
+  plant: Plant;
+  /** In date order. */
+  measurements: EstimatedMeasurement[];
+}
+
+export async function listPumpkinSummaries(
+  database: Database,
+  condition: SQL | undefined,
+  formulaId: FormulaId,
+): Promise<PumpkinSummary[]> {
+  const matchingPumpkins = await listRecords(database, 'pumpkin', condition);
+  const recentMeasurements = await listRecentMeasurements(database, listIds(matchingPumpkins));
+  return matchingPumpkins.map((pumpkin) => {
+    const estimates = recentMeasurements
+      .filter(({ pumpkinId }) => pumpkinId === pumpkin.id)
+      .map((measurement) => addEstimate(measurement, formulaId));
+    return summarizePumpkin(pumpkin, estimates);
+  });
+}
+
+export async function getPumpkinHistory(
+  database: Database,
+  pumpkinId: string,
+  formulaId: FormulaId,
+): Promise<PumpkinHistory | null> {
+  const pumpkin = await getRecord(database, 'pumpkin', pumpkinId);
+  const plant = pumpkin && (await getRecord(database, 'plant', pumpkin.plantId));
+  if (!pumpkin || !plant) return null;
+  const measurements = await listMeasurements(database, pumpkinId);
+  return { pumpkin, plant, measurements: measurements.map((measurement) => addEstimate(measurement, formulaId)) };
+}
+
+/** Returns the highest scale weight among the grower's other pumpkins, or null if none is weighed. */
+export async function getBestOtherScaleWeightLb({ orm }: Database, pumpkinId: string): Promise<number | null> {
+  const [row] = await orm
+    .select({ weightLb: max(pumpkins.actualWeightLb) })
+    .from(pumpkins)
+    .where(and(eq(pumpkins.status, 'weighed'), ne(pumpkins.id, pumpkinId)));
+  return row?.weightLb ?? null;
+}
