@@ -1,0 +1,64 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Settings from 'lucide-react-native/icons/settings';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { playSelectionHaptic } from '@/lib/platform/haptics';
+import { RADII } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/useTheme';
+
+const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
+  { routeName: 'index', label: 'Garden', icon: Sprout },
+  { routeName: 'settings', label: 'Settings', icon: Settings },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const selectedRouteName = state.routes[state.index]?.name;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+      {TABS.map(({ routeName, label, icon }) => {
+        const isSelected = routeName === selectedRouteName;
+        const color = isSelected ? 'text' : 'secondaryText';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => {
+              playSelectionHaptic();
+              navigation.navigate(routeName);
+            }}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Icon icon={icon} size={22} color={color} />
+            <Text variant="tab" color={color} isEmphasized={isSelected} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      gap: 4,
+      paddingTop: 8,
+      paddingHorizontal: 8,
+      borderTopWidth: 1,
+      borderTopColor: colors.hairline,
+      backgroundColor: colors.page,
+    },
+    tab: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADII.tile },
+    selectedTab: { backgroundColor: colors.accentTint },
+  }),
+);
