@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { StoreApi } from 'zustand';
+
+import { useSeasonStore } from '@/stores/seasonStore';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { useSheetStore } from '@/stores/sheetStore';
+import { useToastStore } from '@/stores/toastStore';
+
+function resetStore<State>(store: StoreApi<State>): void {
+  store.setState(store.getInitialState(), true);
+}
+
+/** Stores are module state, which would otherwise pass from one test to the next. */
+export async function resetStores(): Promise<void> {
+  resetStore(useSeasonStore);
+  resetStore(useSettingsStore);
+  resetStore(useSheetStore);
+  resetStore(useToastStore);
+  await AsyncStorage.clear();
+}

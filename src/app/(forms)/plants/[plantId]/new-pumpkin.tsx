@@ -1,0 +1,1 @@
+export { AddPumpkinScreen as default } from '@/screens/pumpkin/AddPumpkinScreen';

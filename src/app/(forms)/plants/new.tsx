@@ -1,0 +1,1 @@
+export { AddPlantScreen as default } from '@/screens/plant/AddPlantScreen';

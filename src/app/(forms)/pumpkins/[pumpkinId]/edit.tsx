@@ -1,0 +1,1 @@
+export { EditPumpkinScreen as default } from '@/screens/pumpkin/EditPumpkinScreen';

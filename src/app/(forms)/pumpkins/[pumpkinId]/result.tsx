@@ -1,0 +1,1 @@
+export { WeighOffResultScreen as default } from '@/screens/weighOff/WeighOffResultScreen';

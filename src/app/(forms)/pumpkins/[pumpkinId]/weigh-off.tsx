@@ -1,0 +1,1 @@
+export { WeighOffScreen as default } from '@/screens/weighOff/WeighOffScreen';

@@ -1,0 +1,1 @@
+export { PumpkinDetailScreen as default } from '@/screens/pumpkin/PumpkinDetailScreen';

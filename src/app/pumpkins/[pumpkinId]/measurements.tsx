@@ -1,0 +1,1 @@
+export { MeasurementListScreen as default } from '@/screens/pumpkin/MeasurementListScreen';

@@ -1,0 +1,64 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { requestDate } from '@/components/sheets/requestDate';
+import { Chip } from '@/components/ui/Chip';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
+import { countDaysAfterPollination } from '@/lib/domain/pumpkinSummary';
+import type { Pumpkin } from '@/lib/domain/records';
+import { LENGTH_UNIT_NAMES } from '@/lib/format/pumpkinLabels';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+
+import type { MeasurementDraft } from './useMeasurementDraft';
+
+interface MeasurementHeaderProps {
+  pumpkin: Pumpkin;
+  draft: MeasurementDraft;
+}
+
+export function MeasurementHeader({
+  pumpkin,
+  draft: { date, setDate, setUnit },
+}: MeasurementHeaderProps): ReactElement {
+  const { formatMonthAndDay, lengthUnit } = useFormatter();
+  const today = useToday();
+  const ageDays = countDaysAfterPollination(pumpkin, date);
+  const otherUnit = lengthUnit === 'in' ? 'cm' : 'in';
+  const dateText = date === today ? 'Today' : formatMonthAndDay(date);
+
+  async function chooseDate(): Promise<void> {
+    const chosenDate = await requestDate({
+      title: 'Measured on',
+      selectedDate: date,
+      minDate: pumpkin.pollinationDate,
+      maxDate: today,
+    });
+    if (chosenDate) setDate(chosenDate);
+  }
+
+  return (
+    <ScreenHeader title={pumpkin.label} subtitle={ageDays === null ? null : `Day ${ageDays}`} exitButton="close">
+      <Chip
+        label={lengthUnit}
+        aria-label={`Switch to ${LENGTH_UNIT_NAMES[otherUnit]}`}
+        trailingIcon={ArrowLeftRight}
+        onPress={() => setUnit(otherUnit)}
+        style={styles.chip}
+      />
+      <Chip
+        label={dateText}
+        aria-label={`Date: ${dateText}`}
+        icon={Calendar}
+        onPress={chooseDate}
+        style={styles.chip}
+      />
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { paddingHorizontal: 12 },
+});

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { useAsyncAction, DELETE_FAILURE_MESSAGE, type AsyncAction } from '@/hooks/useAsyncAction';
+import { useDatabase } from '@/hooks/useDatabase';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useToday } from '@/hooks/useToday';
+import type { EstimatedMeasurement } from '@/lib/domain/estimate';
+import { describeMeasurementDateError } from '@/lib/format/measurementDateError';
+import { playSuccessHaptic } from '@/lib/platform/haptics';
+import { saveMeasurement } from '@/lib/repositories/measurementRepository';
+import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
+import { deleteRecords } from '@/lib/repositories/recordWrites';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { confirmReplacement } from './measurementQuestions';
+import { reviewDraft } from './reviewDraft';
+import { useMeasurementDraft, type MeasurementDraft } from './useMeasurementDraft';
+
+export interface MeasurementForm {
+  draft: MeasurementDraft;
+  dateError: string | undefined;
+  /** Row errors show from the first save on. */
+  isSubmitted: boolean;
+  saveAction: AsyncAction<[]>;
+  deleteAction: AsyncAction<[EstimatedMeasurement]>;
+}
+
+export function useMeasurementForm(
+  { pumpkin, measurements }: PumpkinHistory,
+  edited: EstimatedMeasurement | undefined,
+): MeasurementForm {
+  const database = useDatabase();
+  const formatter = useFormatter();
+  const today = useToday();
+  const formulaId = useSettingsStore((settings) => settings.formulaId);
+  const draft = useMeasurementDraft(measurements, edited);
+  const { leaveScreen, hasLeftScreen } = useLeaveGuard(draft.hasChanges);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const { date, source } = draft;
+  const replaced = measurements.find((measurement) => measurement.date === date && measurement.id !== edited?.id);
+  const dateError = describeMeasurementDateError({ date, source, pumpkin, replaced, today }, formatter);
+
+  function openPumpkinDetail(): void {
+    router.dismissTo(`/pumpkins/${pumpkin.id}?isJustMeasured=true`);
+  }
+
+  const saveAction = useAsyncAction(async () => {
+    setIsSubmitted(true);
+    if (hasLeftScreen() || dateError !== undefined) return;
+    const lengths = await reviewDraft(draft, { edited, formulaId, formatter });
+    if (!lengths || !(await confirmReplacement(replaced, formatter))) return;
+
+    const confidence = source === 'photo' ? (edited?.confidence ?? null) : null;
+    const fields = { ...lengths, pumpkinId: pumpkin.id, date, source, confidence, photoIds: edited?.photoIds ?? [] };
+    await saveMeasurement(database, fields, edited?.id);
+    playSuccessHaptic();
+    leaveScreen(edited ? undefined : openPumpkinDetail);
+  });
+
+  const deleteAction = useAsyncAction(async (measurement: EstimatedMeasurement) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this measurement?',
+      message: `${pumpkin.label} will have no measurement for ${formatter.formatRelativeDate(measurement.date)}.`,
+      confirmLabel: 'Delete measurement',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteRecords(database, 'measurement', [measurement.id]);
+    leaveScreen();
+  }, DELETE_FAILURE_MESSAGE);
+
+  return { draft, dateError, isSubmitted, saveAction, deleteAction };
+}

@@ -1,0 +1,49 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { IconButton } from '@/components/ui/IconButton';
+import { formatCross } from '@/lib/domain/cross';
+import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+
+import { GainTiles } from './GainTiles';
+import { NextPumpkinCard } from './NextPumpkinCard';
+import { PumpkinActions } from './PumpkinActions';
+import { PumpkinFactsSection } from './PumpkinFactsSection';
+import { PumpkinHero } from './PumpkinHero';
+import { RecentMeasurementsSection } from './RecentMeasurementsSection';
+
+function PumpkinDetail({ pumpkin, plant, measurements }: PumpkinHistory): ReactElement {
+  const { isJustMeasured } = useLocalSearchParams<{ isJustMeasured?: string }>();
+  return (
+    <Screen>
+      <ScreenHeader
+        title={pumpkin.label}
+        subtitle={formatCross(plant.seedLabel, pumpkin.pollinatorLabel) ?? plant.name}
+        exitButton="back"
+      >
+        <IconButton
+          icon={Pencil}
+          label="Edit pumpkin"
+          onPress={() => router.navigate(`/pumpkins/${pumpkin.id}/edit`)}
+        />
+      </ScreenHeader>
+      <ScrollBody>
+        <PumpkinHero pumpkin={pumpkin} measurements={measurements} />
+        {measurements.length > 0 && <GainTiles measurements={measurements} />}
+        {isJustMeasured === 'true' && <NextPumpkinCard currentPumpkinId={pumpkin.id} seasonYear={plant.seasonYear} />}
+        <PumpkinActions pumpkin={pumpkin} />
+        {measurements.length > 0 && <RecentMeasurementsSection pumpkinId={pumpkin.id} measurements={measurements} />}
+        <PumpkinFactsSection pumpkin={pumpkin} plant={plant} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function PumpkinDetailScreen(): ReactElement {
+  return <PumpkinLoader title="Pumpkin" exitButton="back" skeleton="detail" component={PumpkinDetail} />;
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+
+import { AppearanceSection } from './AppearanceSection';
+import { GrowingSection } from './GrowingSection';
+import { UnitsSection } from './UnitsSection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScrollBody>
+        <UnitsSection />
+        <GrowingSection />
+        <AppearanceSection />
+      </ScrollBody>
+    </Screen>
+  );
+}

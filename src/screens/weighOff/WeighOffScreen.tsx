@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ChipField } from '@/components/forms/ChipField';
+import { DateField } from '@/components/forms/DateField';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { TextField } from '@/components/forms/TextField';
+import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
+import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { listOptions } from '@/components/ui/option';
+import { useDatabase } from '@/hooks/useDatabase';
+import { useForm } from '@/hooks/useForm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useToday';
+import type { ResultType } from '@/lib/domain/records';
+import { findLastEstimate } from '@/lib/domain/weighOff';
+import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
+import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
+import { updateRecord } from '@/lib/repositories/recordWrites';
+
+import { createWeighOffFormSchema } from './weighOffForm';
+
+const RESULT_TYPE_HINTS: Record<ResultType, string> = {
+  official: 'Judged sound and weighed at a weigh-off.',
+  exhibition: 'Weighed at a weigh-off, outside the competition.',
+  damaged: 'Split, holed or soft, so it does not place.',
+  unofficial: 'Weighed on a scale of your own.',
+};
+
+function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
+  const database = useDatabase();
+  const formatter = useFormatter();
+  const today = useToday();
+  const form = useForm({
+    initialValues: {
+      actualWeight: pumpkin.actualWeightLb === null ? '' : formatter.formatScaleWeight(pumpkin.actualWeightLb),
+      weighOffDate: pumpkin.weighOffDate ?? today,
+      resultType: pumpkin.resultType ?? 'official',
+    },
+    schema: createWeighOffFormSchema(formatter, measurements.at(-1)?.date),
+    async onSubmit({ fields: { weighOffDate, resultType }, changedFields, finish }) {
+      // The date and the result type open with defaults, so they are stored even when untouched.
+      await updateRecord(database, 'pumpkin', pumpkin.id, {
+        ...changedFields,
+        weighOffDate,
+        resultType,
+        status: 'weighed',
+      });
+      finish(() => router.dismissTo(`/pumpkins/${pumpkin.id}/result`));
+    },
+  });
+
+  async function deleteWeighOff(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this weigh-off?',
+      message: `${pumpkin.label} goes back to picked, and keeps its measurements.`,
+      confirmLabel: 'Delete weigh-off',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await updateRecord(database, 'pumpkin', pumpkin.id, {
+      status: 'picked',
+      actualWeightLb: null,
+      weighOffDate: null,
+      resultType: null,
+    });
+    form.leaveScreen(() => router.dismissTo(`/pumpkins/${pumpkin.id}`));
+  }
+
+  const { formatWeight, formatRelativeDate, weightUnit } = formatter;
+  const lastEstimate = findLastEstimate(measurements, null);
+  const estimateHint = lastEstimate
+    ? `Last estimate: ${formatWeight(lastEstimate.estWeightLb)} ${weightUnit}, ${formatRelativeDate(lastEstimate.date)}.`
+    : undefined;
+
+  return (
+    <FormScreen
+      title="Record weigh-off"
+      subtitle={pumpkin.label}
+      form={form}
+      saveLabel="Save weigh-off"
+      deleteAction={
+        pumpkin.actualWeightLb === null ? undefined : { label: 'Delete weigh-off', onPress: deleteWeighOff }
+      }
+    >
+      <TextField
+        label="Weight on the scale"
+        hint={estimateHint}
+        placeholder="0"
+        unit={weightUnit}
+        inputMode="decimal"
+        fontSize={64}
+        autoFocus={pumpkin.actualWeightLb === null}
+        style={styles.weight}
+        {...form.bindField('actualWeight')}
+      />
+      <DateField label="Date" minDate={pumpkin.pollinationDate} maxDate={today} {...form.bindField('weighOffDate')} />
+      <ChipField
+        label="Result"
+        hint={RESULT_TYPE_HINTS[form.values.resultType]}
+        options={listOptions(RESULT_TYPE_LABELS)}
+        {...form.bindField('resultType')}
+      />
+    </FormScreen>
+  );
+}
+
+export function WeighOffScreen(): ReactElement {
+  return <PumpkinLoader title="Record weigh-off" exitButton="close" component={WeighOffForm} />;
+}
+
+const styles = StyleSheet.create({
+  weight: { height: 104 },
+});
