@@ -1,0 +1,53 @@
+import { bertha, longNameGarden, longNamePumpkin, moose, sampleGarden, spare, tiny } from '../support/sampleGarden';
+import { defineScene } from '../support/scene';
+import { dragTape, enterLengths } from '../support/tapes';
+
+defineScene('pumpkin-form', (device) => device.launchApp(`/pumpkins/${bertha.id}/edit`, sampleGarden));
+
+defineScene('pumpkin-detail-filled', (device) => device.launchApp(`/pumpkins/${bertha.id}`, sampleGarden));
+
+defineScene('pumpkin-detail-next', (device) =>
+  device.launchApp(`/pumpkins/${bertha.id}?isJustMeasured=true`, sampleGarden),
+);
+
+defineScene('pumpkin-detail-empty', (device) => device.launchApp(`/pumpkins/${spare.id}`, sampleGarden));
+
+defineScene('pumpkin-detail-long-names', (device) =>
+  device.launchApp(`/pumpkins/${longNamePumpkin.id}`, longNameGarden),
+);
+
+defineScene('measurement-list', (device) => device.launchApp(`/pumpkins/${bertha.id}/measurements`, sampleGarden));
+
+defineScene('measurement-first', (device) => device.launchApp(`/pumpkins/${spare.id}/measure`, sampleGarden));
+
+defineScene('measurement-dragged', async (device) => {
+  await device.launchApp(`/pumpkins/${tiny.id}/measure`, sampleGarden);
+  await dragTape(device, 'Side to side', 4);
+  await dragTape(device, 'Circumference', 6);
+});
+
+defineScene('measurement-metric', async (device) => {
+  await device.launchApp('/settings', sampleGarden);
+  await device.pressControl('Metric (kg)', 'radio');
+  await device.launchApp(`/pumpkins/${tiny.id}/measure`);
+});
+
+defineScene('measurement-invalid', async (device) => {
+  await device.launchApp(`/pumpkins/${spare.id}/measure`, sampleGarden);
+  await enterLengths(device, '20', '15', '0');
+  await device.pressControl('Save measurement');
+});
+
+defineScene('measurement-unit-sheet', async (device) => {
+  await device.launchApp(`/pumpkins/${spare.id}/measure`, sampleGarden);
+  await enterLengths(device, '400', '340', '332');
+  await device.pressControl('Save measurement');
+});
+
+defineScene('weigh-off-form', (device) => device.launchApp(`/pumpkins/${moose.id}/weigh-off`, sampleGarden));
+
+defineScene('weigh-off-result', (device) => device.launchApp(`/pumpkins/${moose.id}/result`, sampleGarden));
+
+defineScene('weigh-off-result-long-names', (device) =>
+  device.launchApp(`/pumpkins/${longNamePumpkin.id}/result`, longNameGarden),
+);
