@@ -1,0 +1,11 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: { path: './src/lib/api/generated', entryFile: false },
+  plugins: [
+    '@hey-api/typescript',
+    { name: 'zod', requests: false, responses: false, dates: { local: true, offset: true } },
+  ],
+  logs: { file: false },
+});
