@@ -11,6 +11,9 @@ export const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No upload is processed twice, so the operation cache would only hold on to memory.
+sharp.cache(false);
+
 export const imageFileSchema = z.file().openapi({ type: 'string', format: 'binary' });
 
 function throwInvalidImageError(): never {
