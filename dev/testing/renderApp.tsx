@@ -12,9 +12,6 @@ import { resetStores } from './resetStores';
 import { createTestDatabase } from './testDatabase';
 import { createTestServices } from './testServices';
 
-// expo-router/testing-library replaces Reanimated with a partial mock. Reanimated's own Jest mode is complete.
-jest.doMock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
-
 /** Longer than any transition. */
 const SETTLE_DURATION_MS = 400;
 const SETTLE_ROUND_COUNT = 4;

@@ -49,7 +49,7 @@ export function LiveEstimate({ lengths, previousWeightLb, activeDimension }: Liv
           />
           <Text color="secondaryText" numberOfLines={1}>
             <Text isInline>{weightUnit}</Text> estimated
-            {weightLb !== null && previousWeightLb !== undefined && (
+            {weightLb !== null && previousWeightLb !== undefined && weightLb !== previousWeightLb && (
               <Text color="accentText" isInline>{`  ${formatGain(weightLb - previousWeightLb)} ${weightUnit}`}</Text>
             )}
           </Text>

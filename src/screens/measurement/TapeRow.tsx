@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextInput, type TextInputHandle } from '@/components/ui/TextInput';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { TapeDimension } from '@/lib/domain/estimate';
 import { DIMENSION_LABELS } from '@/lib/format/pumpkinLabels';
 import { MIN_TARGET_SIZE, PAGE_MARGIN } from '@/theme/tokens';
@@ -13,6 +14,9 @@ import { createStylesHook } from '@/theme/useTheme';
 
 import { Tape } from './Tape';
 import type { TapeEntry } from './tapeEntries';
+
+/** Fits six characters, such as "200.25". */
+const INPUT_WIDTH_EM = 3.2;
 
 interface TapeRowProps extends TapeEntry {
   dimension: TapeDimension;
@@ -34,14 +38,17 @@ export const TapeRow = memo(function TapeRow(props: TapeRowProps): ReactElement 
   const styles = useStyles();
   const { formatLength, formatLengthChange, formatLengthInput, lengthUnit } = useFormatter();
   const { name, abbreviation } = DIMENSION_LABELS[dimension];
+  const isNarrow = useIsNarrowWindow();
+  const titleVariant = isNarrow ? 'body' : 'value';
+  const inputFontSize = isNarrow ? FONT_SIZES.headline : FONT_SIZES.statement;
 
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <Text variant="value">
+          <Text variant={titleVariant} maxFontSizeMultiplier={1.3}>
             {name}{' '}
-            <Text variant="value" color="secondaryText" isInline>
+            <Text variant={titleVariant} maxFontSizeMultiplier={1.3} color="secondaryText" isInline>
               {abbreviation}
             </Text>
           </Text>
@@ -64,7 +71,8 @@ export const TapeRow = memo(function TapeRow(props: TapeRowProps): ReactElement 
           aria-label={`${name} (${abbreviation})`}
           value={typedText ?? (lengthIn === null ? '' : formatLengthInput(lengthIn))}
           placeholder="0"
-          fontSize={FONT_SIZES.statement}
+          fontSize={inputFontSize}
+          maxFontSizeMultiplier={1}
           inputMode="decimal"
           autoFocus={autoFocus}
           selectTextOnFocus
@@ -73,7 +81,7 @@ export const TapeRow = memo(function TapeRow(props: TapeRowProps): ReactElement 
           onFocus={() => onActivate(dimension)}
           onChangeText={(text) => onChangeText(dimension, text)}
           onSubmitEditing={onSubmit}
-          style={[styles.input, !isTouched && styles.untouchedInput]}
+          style={[styles.input, { width: inputFontSize * INPUT_WIDTH_EM }, !isTouched && styles.untouchedInput]}
         />
         <Text color="secondaryText" style={styles.unit}>
           {lengthUnit}
@@ -104,7 +112,7 @@ const useStyles = createStylesHook((colors) =>
     row: { marginHorizontal: -PAGE_MARGIN },
     heading: { flexDirection: 'row', alignItems: 'flex-end', gap: 4, paddingHorizontal: PAGE_MARGIN },
     titles: { flex: 1, paddingBottom: 4 },
-    input: { width: 140, height: MIN_TARGET_SIZE + 10, paddingRight: 2, textAlign: 'right' },
+    input: { height: MIN_TARGET_SIZE + 10, paddingRight: 2, textAlign: 'right' },
     untouchedInput: { color: colors.secondaryText },
     unit: { paddingBottom: 6 },
     error: { paddingHorizontal: PAGE_MARGIN, paddingTop: 8 },

@@ -25,7 +25,7 @@ export function requestIntendedUnit(
 
   return requestChoice({
     title: `Did you mean ${LENGTH_UNIT_NAMES[suggested.unit]}?`,
-    message: `These numbers fit this pumpkin better in ${LENGTH_UNIT_NAMES[suggested.unit]}.`,
+    message: `These numbers make more sense in ${LENGTH_UNIT_NAMES[suggested.unit]}.`,
     options: [
       {
         value: suggested,

@@ -1,25 +1,23 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useToday } from '@/hooks/useToday';
 import { TAPE_DIMENSIONS, type EstimatedMeasurement } from '@/lib/domain/estimate';
 import { DIMENSION_LABELS } from '@/lib/format/pumpkinLabels';
 import { joinDetails } from '@/lib/format/text';
 
-/** Below this window width, six columns of body text do not fit. */
-const MIN_BODY_TEXT_WIDTH = 360;
-
-function Cell({ style, ...textProps }: TextProps): ReactElement {
-  const variant = useWindowDimensions().width < MIN_BODY_TEXT_WIDTH ? 'caption' : 'body';
+function Cell({ variant, style, ...textProps }: TextProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Text
-      variant={variant}
+      variant={isNarrow ? 'caption' : variant}
       align="right"
       color="secondaryText"
       numberOfLines={1}
