@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Entitlement } from '@/lib/api/generated/types.gen';
+
+const FREE_ENTITLEMENT: Entitlement = { pro: false, purchaseId: null, purchasedAt: null };
+
+/** The server's last answer, cached so that Pro works offline. */
+export const useEntitlementStore = create<Entitlement>()(
+  persist(() => FREE_ENTITLEMENT, {
+    name: 'overtop.entitlement',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function useIsPro(): boolean {
+  return useEntitlementStore((entitlement) => entitlement.pro);
+}
+
+export function setEntitlement(entitlement: Entitlement): void {
+  useEntitlementStore.setState(entitlement);
+}
+
+export function clearEntitlement(): void {
+  setEntitlement(FREE_ENTITLEMENT);
+}
