@@ -5,7 +5,9 @@ import type { Database } from '@/lib/db/database';
 import type { Services } from '@/lib/platform/services';
 import { AppProviders } from '@/providers/AppProviders';
 import { useSettingsStore, type Settings } from '@/stores/settingsStore';
+import { createFakeServer, type FakeRoutes, type FakeServer } from '@dev/fakes/fakeServer';
 
+import { arrangeSession, type SessionFixture } from './arrangeSession';
 import { TODAY } from './builders';
 import { insertRecords, type RecordFixtures } from './insertRecords';
 import { resetStores } from './resetStores';
@@ -22,6 +24,9 @@ export interface RenderAppOptions {
   records?: RecordFixtures;
   settings?: Partial<Settings>;
   services?: Partial<Services>;
+  session?: SessionFixture;
+  routes?: FakeRoutes;
+  isOnline?: boolean;
   /** The local wall-clock time. */
   now?: string;
 }
@@ -30,6 +35,7 @@ export interface RenderedApp {
   /** A second connection to the app's database, for assertions. */
   database: Database;
   services: Services;
+  server: FakeServer;
 }
 
 beforeEach(resetStores);
@@ -44,7 +50,10 @@ export async function settleApp(): Promise<void> {
 /** Renders the real routes at `url`, with fake timers. */
 export async function renderApp(url: string, options: RenderAppOptions = {}): Promise<RenderedApp> {
   jest.useRealTimers();
-  const services = { ...(await createTestServices()), ...options.services };
+  const server = createFakeServer(options.routes);
+  server.setOnline(options.isOnline ?? true);
+  const services = { ...(await createTestServices(server)), ...options.services };
+  await arrangeSession(services.api, options.session);
   const database = await createTestDatabase(services.sqlDriver);
   await insertRecords(database, options.records ?? {});
   useSettingsStore.setState(options.settings ?? {});
@@ -55,7 +64,7 @@ export async function renderApp(url: string, options: RenderAppOptions = {}): Pr
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
   await settleApp();
-  return { database, services };
+  return { database, services, server };
 }
 
 export async function pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {

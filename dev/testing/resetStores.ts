@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { StoreApi } from 'zustand';
 
+import { useEntitlementStore } from '@/stores/entitlementStore';
 import { useSeasonStore } from '@/stores/seasonStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useSheetStore } from '@/stores/sheetStore';
 import { useToastStore } from '@/stores/toastStore';
@@ -12,7 +14,9 @@ function resetStore<State>(store: StoreApi<State>): void {
 
 /** Stores are module state, which would otherwise pass from one test to the next. */
 export async function resetStores(): Promise<void> {
+  resetStore(useEntitlementStore);
   resetStore(useSeasonStore);
+  resetStore(useSessionStore);
   resetStore(useSettingsStore);
   resetStore(useSheetStore);
   resetStore(useToastStore);

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Crown from 'lucide-react-native/icons/crown';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
@@ -14,6 +15,7 @@ import { createStylesHook } from '@/theme/useTheme';
 
 const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'index', label: 'Garden', icon: Sprout },
+  { routeName: 'pro', label: 'Pro', icon: Crown },
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];
 

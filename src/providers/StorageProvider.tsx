@@ -10,6 +10,8 @@ import { useServices } from '@/hooks/useServices';
 import type { DatabaseConnection } from '@/lib/db/database';
 import { NewerSchemaError } from '@/lib/db/migrateDatabase';
 import { openDatabase } from '@/lib/db/openDatabase';
+import { useEntitlementStore } from '@/stores/entitlementStore';
+import { restoreSession } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { FONT_FILES } from '@/theme/typography';
 
@@ -27,7 +29,11 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactEle
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
 
   async function openStorage(): Promise<DatabaseConnection> {
-    await useSettingsStore.persist.rehydrate();
+    await Promise.all([
+      useSettingsStore.persist.rehydrate(),
+      useEntitlementStore.persist.rehydrate(),
+      restoreSession(services.api),
+    ]);
     const database = await openDatabase(services.sqlDriver);
     database.subscribeToCommits(() => void refreshLocalQueries(queryClient));
     return database;

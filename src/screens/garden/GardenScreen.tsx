@@ -31,6 +31,7 @@ function EmptyGarden(): ReactElement {
       message="Add the seed you are growing this season. Its pumpkins, photos and notes will gather here."
     >
       <Button label="Add plant" icon={Plus} onPress={openPlantForm} />
+      <Button label="Import a spreadsheet" variant="secondary" onPress={() => router.navigate('/import')} />
     </EmptyState>
   );
 }
