@@ -31,7 +31,7 @@ async function releaseRequest(database: Database, { accountId, tool, utcDate }: 
     .where(and(eq(aiUsage.accountId, accountId), eq(aiUsage.tool, tool), eq(aiUsage.utcDate, utcDate)));
 }
 
-/** Counts `runRequest` against the account's quota for the UTC day, unless it throws. Throws a 429 ApiError over quota. */
+/** Counts `runRequest` against the quota of the UTC day, unless it throws. Throws a 429 ApiError over quota. */
 export async function runWithDailyQuota<Result>(
   database: Database,
   { accountId, tool }: Omit<UsageKey, 'utcDate'>,

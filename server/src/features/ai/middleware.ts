@@ -22,7 +22,7 @@ export const AI_ERROR_RESPONSES = {
   503: describeError('`ai_busy`: the queue is full; `ai_timeout`: no result within 30 s'),
 };
 
-/** Admits a Pro account's form of up to `maxImageCount` images. Unlike the daily quota, the rate limit counts failures. */
+/** Admits a Pro account's form of up to `maxImageCount` images. The rate limit also counts failed requests. */
 export function guardAiRoute(
   dependencies: RateLimitDependencies,
   { tool, maxImageCount }: { tool: AiTool; maxImageCount: number },

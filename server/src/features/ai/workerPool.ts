@@ -28,8 +28,6 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 /** Running and queued. The slowest task takes about 5 s, so the last one still finishes before the timeout. */
 const MAX_TASKS_PER_THREAD = 5;
 const IDLE_THREAD_TIMEOUT_MS = 300_000;
-/** Workers yield the CPU to the main thread and PostgreSQL. */
-const NICE_INCREMENT = 10;
 
 /** No thread starts and no model is loaded before the first task. */
 export function createAiWorkerPool(options: AiWorkerPoolOptions): AiWorkerPool {
@@ -45,7 +43,6 @@ export function createAiWorkerPool(options: AiWorkerPoolOptions): AiWorkerPool {
       minThreads: 1,
       maxThreads: threadCount,
       idleTimeout: IDLE_THREAD_TIMEOUT_MS,
-      niceIncrement: NICE_INCREMENT,
       stricterFIFO: true,
     }).on('error', (error: unknown) => logger.error({ error }, 'AI worker failed'));
   }

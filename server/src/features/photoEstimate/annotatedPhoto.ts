@@ -52,7 +52,7 @@ export function calculateCropBounds({ boundingBox, widthPx, heightPx }: Annotate
   };
 }
 
-/** Returns the distance between the markers. Resolution above UPLOAD_LONG_EDGE_PX adds no precision, so it is ignored. */
+/** Returns the distance between the markers, ignoring resolution above UPLOAD_LONG_EDGE_PX. */
 export function calculateReferenceLengthPx({ referencePoints, widthPx, heightPx }: AnnotatedPhoto): number {
   const scale = Math.min(1, UPLOAD_LONG_EDGE_PX / Math.max(widthPx, heightPx));
   return calculateDistance(...referencePoints) * scale;

@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+import { serve } from '@hono/node-server';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { estimateWeightLb } from '../../../../common/weightFormula';
 import { createAuthenticatedClient, createClient, createTestApp } from '../../testing/testServer';
 import { createProClient } from '../entitlement/testing/proClient';
@@ -160,4 +162,29 @@ describe('limits', () => {
 
     expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
   });
+});
+
+it('aborts the task when the client disconnects', async () => {
+  const clientController = new AbortController();
+  const runTask = vi.fn(async (_taskName, _input, requestSignal) => {
+    clientController.abort();
+    await once(requestSignal, 'abort');
+    return { rejectionCode: 'no_outline' };
+  });
+  const server = serve({ fetch: createTestApp({ aiWorkerPool: { runTask } }).fetch, hostname: '127.0.0.1', port: 0 });
+  onTestFinished(() => server.close());
+  await once(server, 'listening');
+  const { accessToken } = await createProClient();
+
+  await Promise.allSettled([
+    fetch(`http://127.0.0.1:${server.address().port}${ROUTE_PATH}`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${accessToken}` },
+      body: buildPhotoForm(),
+      signal: clientController.signal,
+    }),
+  ]);
+
+  const [, , requestSignal] = runTask.mock.lastCall;
+  await expect.poll(() => requestSignal.aborted, { timeout: 10_000 }).toBe(true);
 });

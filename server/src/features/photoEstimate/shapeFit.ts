@@ -100,7 +100,7 @@ export function refineFit(fit: ShapeFit, depthIn: number): ShapeFit {
   };
 }
 
-/** Returns the tape length over the top across the view: the fitted shape's, corrected for a boxy or tapered outline. */
+/** Returns the fitted shape's over-the-top length across the view, corrected for a boxy or tapered outline. */
 export function calculateObservedArcIn(fit: ShapeFit): number {
   const { observed, projected } = getSilhouettes(fit);
   const correction = calculateOverTheTopLength(observed) / calculateOverTheTopLength(projected);

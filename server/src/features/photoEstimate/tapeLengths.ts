@@ -17,8 +17,14 @@ export interface PumpkinMeasurement {
 
 const FIT_ITERATION_COUNT = 12;
 const BISECTION_STEP_COUNT = 20;
-/** No pumpkin is more than twice as wide as long, or the reverse. A ratio that implies it is a typing error. */
+/** The search for the hidden width covers half to twice the length. */
 const MAX_ASPECT_RATIO = 2;
+/** SS and ST differ by about this factor at MAX_ASPECT_RATIO. A tape ratio beyond it comes from a typing error. */
+const MAX_ARC_RATIO = 1.5;
+
+function isPlausibleRatio(ssToStRatio: number): boolean {
+  return ssToStRatio <= MAX_ARC_RATIO && ssToStRatio >= 1 / MAX_ARC_RATIO;
+}
 
 /** Returns the depth at which SS is `ssToStRatio` times the ST of `sideFit`. */
 function solveDepthIn(sideFit: ShapeFit, ssToStRatio: number): number {
@@ -39,9 +45,10 @@ function solveDepthIn(sideFit: ShapeFit, ssToStRatio: number): number {
 
 /** Measures from the side view alone. Without `ssToStRatio`, the pumpkin is assumed to be as wide as it is long. */
 export function measureFromOneView(sideView: View, ssToStRatio?: number): PumpkinMeasurement {
+  const hasTapeRatio = ssToStRatio !== undefined && isPlausibleRatio(ssToStRatio);
   let fit = createInitialFit(sideView);
   for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
-    fit = refineFit(fit, ssToStRatio === undefined ? fit.shape.widthIn : solveDepthIn(fit, ssToStRatio));
+    fit = refineFit(fit, hasTapeRatio ? solveDepthIn(fit, ssToStRatio) : fit.shape.widthIn);
   }
 
   const { widthIn, depthIn, heightIn } = fit.shape;
@@ -51,7 +58,7 @@ export function measureFromOneView(sideView: View, ssToStRatio?: number): Pumpki
       ssIn: calculateArcIn(depthIn, heightIn),
       stIn: calculateObservedArcIn(fit),
     },
-    depthSource: ssToStRatio === undefined ? 'assumed' : 'tapeRatio',
+    depthSource: hasTapeRatio ? 'tapeRatio' : 'assumed',
     fits: [fit],
   };
 }

@@ -1,8 +1,8 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
-/** A drawing of an orange ellipse, 300 × 220 px, on soil. The annotation puts a 200 px yardstick beside it. */
+/** A drawing of an orange ellipse, 300 × 220 units. The annotation puts a yardstick of 200 units beside it. */
 export const pumpkinImage = sharp(
-  Buffer.from(`<svg width="800" height="600">
+  Buffer.from(`<svg width="1600" height="1200" viewBox="0 0 800 600">
     <rect width="800" height="600" fill="#2c4a22"/>
     <ellipse cx="300" cy="330" rx="150" ry="110" fill="#f08a24"/>
   </svg>`),
@@ -16,7 +16,7 @@ export const ANNOTATION = {
   ],
 };
 
-export async function buildJpegFile(image) {
+export async function buildJpegFile(image: Sharp) {
   return new File([await image.jpeg().toBuffer()], 'photo.jpg', { type: 'image/jpeg' });
 }
 
