@@ -2,6 +2,7 @@ import { createApiClient } from '@/lib/api/apiClient';
 import type { Services } from '@/lib/platform/services';
 import { createFakeBilling } from '@dev/fakes/fakeBilling';
 import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
+import { createFakeNotifications } from '@dev/fakes/fakeNotifications';
 import { createFakePhotoPicker } from '@dev/fakes/fakePhotoPicker';
 import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
@@ -16,6 +17,7 @@ export async function createTestServices(server: FakeServer = createFakeServer()
     sqlDriver: await createMemoryDriver(),
     api: createApiClient(server.transport, createFakeSecureStorage()),
     network: server.network,
+    notifications: createFakeNotifications(),
     photoStorage: createFakePhotoStorage(),
     photoPicker: createFakePhotoPicker(),
     filePicker: createFakeFilePicker(),

@@ -6,6 +6,7 @@ import type { ApiClient } from '@/lib/api/apiClient';
 import { createStoreBilling } from './billing';
 import { createFilePicker } from './filePicker';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { createPhotoPicker } from './photoPicker';
 import { createPhotoStorage } from './photoStorage';
 import type { Services } from './services';
@@ -18,6 +19,7 @@ export function createPhoneServices(api: ApiClient): Services {
     sqlDriver: createSqliteDriver(),
     api,
     network: createNetwork(),
+    notifications: createNotifications(),
     photoStorage,
     photoPicker: createPhotoPicker(photoStorage),
     filePicker: createFilePicker(),

@@ -4,6 +4,7 @@ import type { SqlDriver } from '@/lib/db/database';
 import type { Billing } from './billing';
 import type { FilePicker } from './filePicker';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photoPicker';
 import type { PhotoStorage } from './photoStorage';
 import type { Sharing } from './sharing';
@@ -13,6 +14,7 @@ export interface Services {
   sqlDriver: SqlDriver;
   api: ApiClient;
   network: Network;
+  notifications: Notifications;
   photoStorage: PhotoStorage;
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
