@@ -3,9 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
 
 import type { LengthUnit } from '@/lib/domain/length';
 import type { UnitSystem } from '@/lib/domain/weight';
+import type { SettingsReplica, SettingsVersion, SyncedSettings } from '@/lib/sync/settingsRecord';
+
+import { useSyncStatusStore } from './syncStatusStore';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -21,10 +25,14 @@ export interface Settings {
   theme: ThemePreference;
 }
 
+interface SettingsState extends Settings {
+  syncVersion: SettingsVersion | null;
+}
+
 /** Regions whose weigh-offs report pounds. */
 const IMPERIAL_REGION_CODES = ['US', 'CA', 'GB'];
 
-function getDefaultSettings(): Settings {
+function getDefaultSettings(): SettingsState {
   const isImperial = IMPERIAL_REGION_CODES.includes(getLocales()[0].regionCode ?? 'US');
   return {
     units: isImperial ? 'imperial' : 'metric',
@@ -34,10 +42,11 @@ function getDefaultSettings(): Settings {
     displayName: '',
     notificationsOn: true,
     theme: 'system',
+    syncVersion: null,
   };
 }
 
-export const useSettingsStore = create<Settings>()(
+export const useSettingsStore = create<SettingsState>()(
   persist(getDefaultSettings, {
     name: 'overtop.settings',
     version: 1,
@@ -46,6 +55,33 @@ export const useSettingsStore = create<Settings>()(
   }),
 );
 
-export function updateSettings(changes: Partial<Settings>): void {
-  useSettingsStore.setState(changes);
+function pickSyncedSettings({ units, lengthUnit, defaultSeason, displayName, formulaId }: Settings): SyncedSettings {
+  return { units, lengthUnit, defaultSeason, displayName, formulaId };
 }
+
+function createPendingVersion(previous: SettingsVersion | null): SettingsVersion {
+  const nowMs = Date.now() + useSyncStatusStore.getState().clockOffsetMs;
+  const updatedAtMs = previous ? Math.max(nowMs, Date.parse(previous.updatedAt) + 1) : nowMs;
+  return { updatedAt: new Date(updatedAtMs).toISOString(), status: 'pending' };
+}
+
+/** Queues the settings record for sync when one of its fields changes. */
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState((state) => {
+    const isRecordUnchanged = shallow(pickSyncedSettings(state), pickSyncedSettings({ ...state, ...changes }));
+    return isRecordUnchanged ? changes : { ...changes, syncVersion: createPendingVersion(state.syncVersion) };
+  });
+}
+
+export function resetSettings(): void {
+  useSettingsStore.setState(getDefaultSettings());
+}
+
+export const settingsReplica: SettingsReplica = {
+  getFields: () => pickSyncedSettings(useSettingsStore.getState()),
+  getVersion: () => useSettingsStore.getState().syncVersion,
+  async saveVersion(syncVersion, fields) {
+    // With the persist middleware, setState returns the promise of the AsyncStorage write.
+    await useSettingsStore.setState({ ...fields, syncVersion });
+  },
+};

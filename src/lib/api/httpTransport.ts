@@ -77,11 +77,7 @@ export function createHttpTransport(baseUrl: string, readImagePart = createNativ
         url: path,
         params: query,
         data: form ? await buildFormData(form, readImagePart) : body,
-        headers: {
-          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-          // Outside a browser axios labels FormData as URL-encoded, which Android refuses to send.
-          ...(form && { 'Content-Type': 'multipart/form-data' }),
-        },
+        headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
         responseType: isImageDownload ? 'arraybuffer' : 'json',
         timeout: form || isImageDownload ? IMAGE_TIMEOUT_MS : TIMEOUT_MS,
         signal,

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { Session } from '@/lib/api/sessionStorage';
+import { deleteAllRows } from '@/lib/repositories/syncRepository';
+import { clearEntitlement } from '@/stores/entitlementStore';
+import { selectSeason } from '@/stores/seasonStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { resetSettings } from '@/stores/settingsStore';
+
+import { useDatabase } from './useDatabase';
+import { useServices } from './useServices';
+import { useSyncScheduler } from './useSyncScheduler';
+
+const STORAGE_KEY_PREFIX = 'overtop.';
+
+async function clearStores(): Promise<void> {
+  clearEntitlement();
+  resetSettings();
+  selectSeason(null);
+  useSessionStore.setState({ hasSkippedSignIn: false });
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
+}
+
+/** Returns the function that removes all of the grower's data from this device, and then starts `nextSession`. */
+export function useClearDevice(): (nextSession?: Session) => Promise<void> {
+  const database = useDatabase();
+  const { api, photoStorage, sharing } = useServices();
+  const queryClient = useQueryClient();
+  const scheduler = useSyncScheduler();
+
+  return (nextSession) =>
+    scheduler.runWhilePaused(async () => {
+      await deleteAllRows(database);
+      await photoStorage.deleteAllFiles();
+      await sharing.deleteSharedFiles();
+      // From here on the client discards the old account's responses, so none can refill a cache.
+      await api.sessionStorage.saveSession(nextSession ?? null);
+      await clearStores();
+      queryClient.getMutationCache().clear();
+      // The database connection is a query result too, and stays open.
+      void queryClient.resetQueries({ predicate: (query) => query.state.data !== database });
+    });
+}

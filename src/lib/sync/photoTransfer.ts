@@ -1,0 +1,54 @@
+import { hasErrorCode, throwIfAborted } from '@/lib/api/apiError';
+import { downloadPhoto, uploadPhoto } from '@/lib/api/syncApi';
+import type { Photo } from '@/lib/domain/records';
+import {
+  listPhotoIdsToUpload,
+  markPhotoUploaded,
+  updatePhotoDeviceFields,
+} from '@/lib/repositories/photoUploadRepository';
+import { getRecord } from '@/lib/repositories/recordStorage';
+
+import type { SyncContext, SyncDependencies } from './syncContext';
+
+/** These errors concern one photo. Any other would also fail the photos after it. */
+const PHOTO_ERROR_CODES = ['invalid_image', 'photo_deleted'];
+
+async function markUploadFailed({ database }: SyncContext, photo: Photo): Promise<void> {
+  if (photo.uploadState !== 'failed') await updatePhotoDeviceFields(database, photo.id, { uploadState: 'failed' });
+}
+
+async function uploadPhotoFile(context: SyncContext, id: string): Promise<void> {
+  const { api, database, photoStorage, signal } = context;
+  const photo = await getRecord(database, 'photo', id);
+  if (!photo?.localUri) return;
+  const uri = await photoStorage.resolveUri(photo.localUri);
+  if (uri === null) return markUploadFailed(context, photo);
+
+  throwIfAborted(signal);
+  try {
+    const { remoteKey } = await uploadPhoto(api, { id, uri }, signal);
+    await markPhotoUploaded(database, id, remoteKey);
+  } catch (error) {
+    throwIfAborted(signal);
+    await markUploadFailed(context, photo);
+    if (!hasErrorCode(error, ...PHOTO_ERROR_CODES)) throw error;
+  }
+}
+
+/** Uploads the pending photos and retries the failed ones, one at a time. */
+export async function uploadPhotoFiles(context: SyncContext): Promise<void> {
+  for (const id of await listPhotoIdsToUpload(context.database)) await uploadPhotoFile(context, id);
+}
+
+/** Stores the file of a photo that another device uploaded, and returns its localUri. */
+export async function downloadPhotoFile(
+  { api, database, photoStorage }: Omit<SyncDependencies, 'settings'>,
+  id: string,
+  signal?: AbortSignal,
+): Promise<string> {
+  const localUri = await photoStorage.storeBytes(id, await downloadPhoto(api, id, signal));
+  await updatePhotoDeviceFields(database, id, { localUri, uploadState: 'uploaded' });
+  // The photo can be deleted, or the device cleared, during the download.
+  if (!(await getRecord(database, 'photo', id))) await photoStorage.deleteFiles([id]);
+  return localUri;
+}
