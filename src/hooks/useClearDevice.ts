@@ -26,7 +26,7 @@ async function clearStores(): Promise<void> {
 /** Returns the function that removes all of the grower's data from this device, and then starts `nextSession`. */
 export function useClearDevice(): (nextSession?: Session) => Promise<void> {
   const database = useDatabase();
-  const { api, photoStorage, sharing } = useServices();
+  const { api, notifications, photoStorage, sharing } = useServices();
   const queryClient = useQueryClient();
   const scheduler = useSyncScheduler();
 
@@ -35,6 +35,7 @@ export function useClearDevice(): (nextSession?: Session) => Promise<void> {
       await deleteAllRows(database);
       await photoStorage.deleteAllFiles();
       await sharing.deleteSharedFiles();
+      await notifications.reconcileSchedule([]);
       // From here on the client discards the old account's responses, so none can refill a cache.
       await api.sessionStorage.saveSession(nextSession ?? null);
       await clearStores();

@@ -1,8 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
 
 import type { Photo } from '@/lib/domain/records';
+import { downloadPhotoFile } from '@/lib/sync/photoTransfer';
+import { useAccount } from '@/stores/sessionStore';
 
+import { useDatabase } from './useDatabase';
 import { useServices } from './useServices';
+
+const DOWNLOAD_QUERY_SCOPE = 'photoDownload';
 
 interface PhotoFile {
   /** Null while the file loads, and when it is not on this device. */
@@ -10,13 +15,30 @@ interface PhotoFile {
   isLoading: boolean;
 }
 
-export function usePhotoFile(photo: Photo): PhotoFile {
-  const { photoStorage } = useServices();
-  const { id, localUri } = photo;
-  const query = useQuery({
+/** Downloads and keeps the file of a backed-up photo that is not on this device yet. */
+export function usePhotoFile({ id, localUri, remoteKey }: Photo): PhotoFile {
+  const { api, photoStorage } = useServices();
+  const database = useDatabase();
+  const account = useAccount();
+  const localFile = useQuery({
     queryKey: ['photoFile', id, localUri],
     queryFn: () => (localUri === null ? null : photoStorage.resolveUri(localUri)),
     staleTime: Infinity,
   });
-  return { uri: query.data ?? null, isLoading: query.isPending };
+  const download = useQuery({
+    queryKey: [DOWNLOAD_QUERY_SCOPE, id],
+    queryFn: async ({ signal }) =>
+      photoStorage.resolveUri(await downloadPhotoFile({ api, database, photoStorage }, id, signal)),
+    enabled: localFile.data === null && remoteKey !== null && account !== null,
+    staleTime: Infinity,
+  });
+  return { uri: localFile.data ?? download.data ?? null, isLoading: localFile.isPending || download.isLoading };
+}
+
+export function retryFailedDownloads(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    queryKey: [DOWNLOAD_QUERY_SCOPE],
+    type: 'active',
+    predicate: (query) => query.state.status === 'error',
+  });
 }

@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useDatabase } from '@/hooks/useDatabase';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { retryFailedDownloads } from '@/hooks/usePhotoFile';
 import { useServices } from '@/hooks/useServices';
 import { SyncSchedulerContext } from '@/hooks/useSyncScheduler';
 import { subscribeToForeground } from '@/lib/platform/foreground';
@@ -18,9 +20,11 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactElemen
   const [scheduler] = useState(() =>
     createSyncScheduler({ api, database, photoStorage, settings: settingsReplica }, useSyncStatusStore.setState),
   );
-  const clockOffsetMs = useLocalQuery(['syncState'], getSyncState).data?.clockOffsetMs ?? 0;
+  const queryClient = useQueryClient();
+  const { clockOffsetMs = 0, lastSyncedAt } = useLocalQuery(['syncState'], getSyncState).data ?? {};
 
   useEffect(() => useSyncStatusStore.setState({ clockOffsetMs }), [clockOffsetMs]);
+  useEffect(() => void retryFailedDownloads(queryClient), [queryClient, lastSyncedAt]);
 
   useEffect(() => {
     function updateOwner({ account }: SessionState): void {

@@ -11,7 +11,7 @@ import { getRecord } from '@/lib/repositories/recordStorage';
 import type { SyncContext, SyncDependencies } from './syncContext';
 
 /** These errors concern one photo. Any other would also fail the photos after it. */
-const PHOTO_ERROR_CODES = ['invalid_image', 'photo_deleted'];
+const PHOTO_ERROR_CODES = ['invalid_image', 'image_too_large', 'photo_deleted'];
 
 async function markUploadFailed({ database }: SyncContext, photo: Photo): Promise<void> {
   if (photo.uploadState !== 'failed') await updatePhotoDeviceFields(database, photo.id, { uploadState: 'failed' });
