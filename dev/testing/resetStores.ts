@@ -6,6 +6,7 @@ import { useSeasonStore } from '@/stores/seasonStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { useSheetStore } from '@/stores/sheetStore';
+import { useSyncStatusStore } from '@/stores/syncStatusStore';
 import { useToastStore } from '@/stores/toastStore';
 
 function resetStore<State>(store: StoreApi<State>): void {
@@ -19,6 +20,7 @@ export async function resetStores(): Promise<void> {
   resetStore(useSessionStore);
   resetStore(useSettingsStore);
   resetStore(useSheetStore);
+  resetStore(useSyncStatusStore);
   resetStore(useToastStore);
   await AsyncStorage.clear();
 }

@@ -9,6 +9,7 @@ import type { Services } from '@/lib/platform/services';
 
 import { LocaleProvider } from './LocaleProvider';
 import { StorageProvider } from './StorageProvider';
+import { SyncProvider } from './SyncProvider';
 import { ThemeProvider } from './ThemeProvider';
 
 interface AppProvidersProps {
@@ -32,7 +33,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
             <QueryClientProvider client={queryClient}>
               <ThemeProvider>
                 <StorageProvider>
-                  <LocaleProvider>{children}</LocaleProvider>
+                  <SyncProvider>
+                    <LocaleProvider>{children}</LocaleProvider>
+                  </SyncProvider>
                 </StorageProvider>
               </ThemeProvider>
             </QueryClientProvider>

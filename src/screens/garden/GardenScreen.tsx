@@ -14,6 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSeasonPlants } from '@/hooks/usePlants';
 import { useSelectedSeason } from '@/hooks/useSeason';
+import { useSyncRefreshControl } from '@/hooks/useSyncRefreshControl';
 import type { PlantSummary } from '@/lib/domain/pumpkinSummary';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
@@ -46,6 +47,7 @@ function GardenOverview({ plants }: { plants: PlantSummary[] }): ReactElement {
 
 export function GardenScreen(): ReactElement {
   const query = useSeasonPlants(useSelectedSeason());
+  const refreshControl = useSyncRefreshControl();
   const plants = query.data ?? [];
   return (
     <Screen>
@@ -58,6 +60,7 @@ export function GardenScreen(): ReactElement {
         keyExtractor={({ plant }) => plant.id}
         renderItem={({ item }) => <PlantCard summary={item} />}
         initialNumToRender={4}
+        refreshControl={refreshControl}
         ItemSeparatorComponent={null}
         ListHeaderComponent={plants.length > 0 ? <GardenOverview plants={plants} /> : null}
         ListEmptyComponent={query.data ? <EmptyGarden /> : <QueryFallback query={query} skeleton="cards" />}
