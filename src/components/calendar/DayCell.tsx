@@ -1,7 +1,9 @@
+import Trophy from 'lucide-react-native/icons/trophy';
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -15,7 +17,8 @@ export const DAY_CELL_HEIGHT = 52;
 
 export interface DayMarking {
   dotColors: string[];
-  /** What the dots mean, for screen readers. */
+  hasWeighOff: boolean;
+  /** What the marks mean, for screen readers. */
   description: string;
 }
 
@@ -65,6 +68,11 @@ export function DayCell({ date: dateData }: { date?: DateData }): ReactElement |
           </View>
         )}
       </View>
+      {marking?.hasWeighOff && (
+        <View style={styles.weighOffMark}>
+          <Icon icon={Trophy} size={11} color="onAccent" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -75,7 +83,15 @@ const useStyles = createStylesHook((colors) =>
     cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: 14 },
     today: { borderWidth: 1.5, borderColor: colors.accent },
     selected: { borderWidth: 0, backgroundColor: colors.text },
-    dots: { height: 6, flexDirection: 'row', gap: 2 },
-    dot: { width: 6, height: 6, borderRadius: 3 },
+    dots: { maxWidth: '86%', height: 6, flexDirection: 'row', gap: 2 },
+    dot: { width: 6, height: 6, flexShrink: 1, borderRadius: 3 },
+    weighOffMark: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      padding: 3,
+      borderRadius: 9,
+      backgroundColor: colors.accent,
+    },
   }),
 );

@@ -1,0 +1,1 @@
+export { TaskNoteScreen as default } from '@/screens/calendar/TaskNoteScreen';
