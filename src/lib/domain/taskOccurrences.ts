@@ -1,9 +1,10 @@
+import { toLocalDate } from './dates';
 import type { CareTask, LocalDate, LocalDateTime } from './records';
 import { listNextOccurrenceDates, listOccurrenceDates } from './recurrence';
 import { getDatePart, getTimePart, joinDateAndTime } from './wallClock';
 
 /** One task on one date. */
-export interface TaskOccurrence extends Pick<CareTask, 'type' | 'plantId' | 'dueAt' | 'note'> {
+export interface TaskOccurrence extends Pick<CareTask, 'type' | 'plantId' | 'dueAt' | 'note' | 'doneAt'> {
   key: string;
   /** The series or single task. For a done date that its series no longer has, the stored occurrence itself. */
   task: CareTask;
@@ -23,7 +24,8 @@ export function resolveOccurrenceFields(task: CareTask, date: LocalDate, stored?
 
 function createOccurrence(task: CareTask, date: LocalDate, stored?: CareTask): TaskOccurrence {
   const { type, plantId, dueAt, note, doneAt } = resolveOccurrenceFields(task, date, stored);
-  return { key: getOccurrenceKey(task.id, date), task, date, type, plantId, dueAt, note, isDone: doneAt !== null };
+  const key = getOccurrenceKey(task.id, date);
+  return { key, task, date, type, plantId, dueAt, note, doneAt, isDone: doneAt !== null };
 }
 
 function compareOccurrences(first: TaskOccurrence, second: TaskOccurrence): number {
@@ -77,11 +79,16 @@ export function listUpcomingOccurrences(records: CareTask[], today: LocalDate): 
   return [...firstByTaskId.values()];
 }
 
-/** Returns what is still open from fromDate to yesterday. A later date of a series supersedes its missed ones. */
+/**
+ * Returns what was due from fromDate to yesterday and was still open when `today` began, so that one done today stays
+ * in view to be undone. A later date of a series supersedes its missed ones.
+ */
 export function listMissedOccurrences(records: CareTask[], fromDate: LocalDate, today: LocalDate): TaskOccurrence[] {
   const occurrences = listOccurrences(records, fromDate, today);
   const latestByTaskId = new Map(occurrences.map((occurrence) => [occurrence.task.id, occurrence]));
-  return [...latestByTaskId.values()].filter(({ date, isDone }) => date < today && !isDone).sort(compareOccurrences);
+  return [...latestByTaskId.values()]
+    .filter(({ date, doneAt }) => date < today && (doneAt === null || toLocalDate(new Date(doneAt)) === today))
+    .sort(compareOccurrences);
 }
 
 export function isOverdue({ isDone, dueAt }: TaskOccurrence, now: LocalDateTime): boolean {

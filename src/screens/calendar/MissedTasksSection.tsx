@@ -9,7 +9,7 @@ export function MissedTasksSection(): ReactElement | null {
   const agenda = useAgenda().data;
   if (!agenda || agenda.missed.length === 0) return null;
   return (
-    <Section title="Still to do">
+    <Section title="From earlier days">
       <TaskList occurrences={agenda.missed} plantNamesById={agenda.plantNamesById} showsDates />
     </Section>
   );

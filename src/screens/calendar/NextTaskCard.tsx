@@ -63,15 +63,15 @@ function TaskCard({ occurrence, title, otherOpenCount }: TaskCardProps): ReactEl
   );
 }
 
-/** The Garden's card: today's first open task, else a missed one, else today's last, which can still be undone. */
+/** The Garden's card: today's first open task, else a missed one, else the last done one, which can still be undone. */
 export function NextTaskCard(): ReactElement | null {
   const today = useToday();
   const agenda = useAgenda().data;
   if (!agenda) return null;
 
-  const todayOccurrences = agenda.upcoming.filter(({ date }) => date === today);
-  const [firstOpen, ...otherOpen] = [...todayOccurrences.filter(({ isDone }) => !isDone), ...agenda.missed];
-  const occurrence = firstOpen ?? todayOccurrences.at(-1);
+  const occurrences = [...agenda.upcoming.filter(({ date }) => date === today), ...agenda.missed];
+  const [firstOpen, ...otherOpen] = occurrences.filter(({ isDone }) => !isDone);
+  const occurrence = firstOpen ?? occurrences.at(-1);
   if (!occurrence) return null;
   return (
     <TaskCard

@@ -10,7 +10,7 @@ import { getCarePlan } from '@/lib/repositories/careTaskRepository';
 const MAX_MISSED_AGE_DAYS = 14;
 
 export interface Agenda {
-  /** What is still open from before today. */
+  /** What was left open before today. */
   missed: TaskOccurrence[];
   /** Each task's first occurrence from today on, which includes all of today's. */
   upcoming: TaskOccurrence[];
