@@ -1,5 +1,5 @@
 export { RootErrorBoundary as ErrorBoundary } from '@/navigation/RootErrorBoundary';
-export { RootNavigator as default } from '@/navigation/RootNavigator';
+export { RootLayout as default } from '@/screens/RootLayout';
 
 // A screen opened by a link gets the tabs under it.
 export const unstable_settings = { anchor: '(tabs)' };

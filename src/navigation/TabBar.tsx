@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Crown from 'lucide-react-native/icons/crown';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -15,6 +16,7 @@ import { createStylesHook } from '@/theme/useTheme';
 
 const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'index', label: 'Garden', icon: Sprout },
+  { routeName: 'calendar', label: 'Calendar', icon: CalendarDays },
   { routeName: 'pro', label: 'Pro', icon: Crown },
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];

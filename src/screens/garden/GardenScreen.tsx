@@ -17,6 +17,7 @@ import { useSelectedSeason } from '@/hooks/useSeason';
 import { useSyncRefreshControl } from '@/hooks/useSyncRefreshControl';
 import type { PlantSummary } from '@/lib/domain/pumpkinSummary';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { NextTaskCard } from '@/screens/calendar/NextTaskCard';
 
 import { PlantCard } from './PlantCard';
 
@@ -41,6 +42,7 @@ function GardenOverview({ plants }: { plants: PlantSummary[] }): ReactElement {
   return (
     <View style={styles.spaced}>
       <LeaderHero pumpkins={plants.flatMap(({ pumpkins }) => pumpkins)} groupName="the patch" />
+      <NextTaskCard />
     </View>
   );
 }

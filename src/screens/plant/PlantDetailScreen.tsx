@@ -14,6 +14,7 @@ import type { PlantSummary } from '@/lib/domain/pumpkinSummary';
 import { joinDetails } from '@/lib/format/text';
 import { getPlantSummary } from '@/lib/repositories/plantRepository';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { UpcomingTasksSection } from '@/screens/calendar/UpcomingTasksSection';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { PumpkinsSection } from './PumpkinsSection';
@@ -31,6 +32,7 @@ function PlantDetail({ plant, pumpkins }: PlantSummary): ReactElement {
       <ScrollBody>
         <LeaderHero pumpkins={pumpkins} groupName="this vine" />
         <PumpkinsSection plant={plant} pumpkins={pumpkins} />
+        <UpcomingTasksSection plantId={plant.id} />
         {plant.notes !== '' && (
           <Section title="Notes">
             <Text selectable>{plant.notes}</Text>

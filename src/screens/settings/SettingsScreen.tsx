@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { NotificationsSection } from '@/screens/calendar/NotificationsSection';
 
 import { AppearanceSection } from './AppearanceSection';
 import { GrowingSection } from './GrowingSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollBody>
         <UnitsSection />
         <GrowingSection />
+        <NotificationsSection />
         <AppearanceSection />
       </ScrollBody>
     </Screen>
