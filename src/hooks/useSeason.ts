@@ -1,5 +1,6 @@
 import type { Option } from '@/components/ui/option';
 import { getYear } from '@/lib/domain/dates';
+import { listExpenseSeasonYears } from '@/lib/repositories/expenseRepository';
 import { listSeasonYears } from '@/lib/repositories/plantRepository';
 import { useSeasonStore } from '@/stores/seasonStore';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -21,7 +22,10 @@ export function useSelectedSeason(): number {
 export function useSeasonOptions(): Option<number>[] {
   const currentYear = getYear(useToday());
   const selectedYear = useSelectedSeason();
-  const { data: storedYears = [] } = useLocalQuery(['seasonYears'], listSeasonYears);
+  const { data: storedYears = [] } = useLocalQuery(['seasonYears'], async (database) => [
+    ...(await listSeasonYears(database)),
+    ...(await listExpenseSeasonYears(database)),
+  ]);
   const years = new Set([
     selectedYear,
     ...OFFERED_YEAR_OFFSETS.map((offset) => currentYear + offset),

@@ -5,6 +5,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import type { Form } from '@/hooks/useForm';
 import { useSeasonOptions } from '@/hooks/useSeason';
+import { SeedLabelField } from '@/screens/seeds/SeedLabelField';
 
 import type { PlantFormValues } from './plantForm';
 
@@ -17,12 +18,12 @@ export function PlantFields({ form, isNew = false }: PlantFieldsProps): ReactEle
   return (
     <>
       <TextField label="Name" placeholder="North plot" autoFocus={isNew} {...form.bindField('name')} />
-      <TextField
-        label="Seed label"
-        placeholder="2145 McMullen"
-        hint="Usually the parent's weight, its grower and the year."
-        autoCorrect={false}
-        {...form.bindField('seedLabel')}
+      <SeedLabelField
+        seedLabel={form.values.seedLabel}
+        seedId={form.values.seedId}
+        error={form.bindField('seedLabel').error}
+        isNewPlant={isNew}
+        onChange={form.setValues}
       />
       <SelectField label="Season" options={useSeasonOptions()} {...form.bindField('seasonYear')} />
       <DateField label="Sow date" {...form.bindField('sowDate')} onClear={() => form.setValues({ sowDate: null })} />

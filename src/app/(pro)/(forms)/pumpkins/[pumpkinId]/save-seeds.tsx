@@ -1,0 +1,1 @@
+export { SaveSeedsScreen as default } from '@/screens/seeds/SeedFormScreens';

@@ -1,0 +1,1 @@
+export { EditSeedScreen as default } from '@/screens/seeds/SeedFormScreens';

@@ -1,0 +1,1 @@
+export { AddSeedScreen as default } from '@/screens/seeds/SeedFormScreens';

@@ -1,0 +1,1 @@
+export { SeedsScreen as default } from '@/screens/seeds/SeedsScreen';
