@@ -1,0 +1,92 @@
+import Papa from 'papaparse';
+
+import { parseDateCell } from './dateCells';
+import { countRequiredRoles, REQUIRED_ROLES } from './headers';
+import { parseLengthCell, parseUnit } from './lengthCells';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_TITLE_ROW_COUNT = 50;
+const MAX_COLUMN_COUNT = 200;
+/** One known name alone, such as "Date", also occurs in title rows. */
+const MIN_HEADER_ROLE_COUNT = 2;
+
+export interface TableRow {
+  rowNumber: number;
+  /** Trimmed. */
+  cells: string[];
+  hasQuoteError: boolean;
+}
+
+export interface Table {
+  delimiter: string;
+  /** The row of the header, or the first row of a table without one. */
+  startRowNumber: number;
+  /** Empty strings in a table without a header. */
+  headerCells: string[];
+  /** The rows below the header that are not blank. */
+  rows: TableRow[];
+}
+
+function splitRows(text: string, delimiter: string, maxRowCount?: number): TableRow[] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: maxRowCount });
+  const errorIndexes = new Set(errors.map(({ row }) => row));
+  return data.flatMap((rawCells, index) => {
+    const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
+    return cells.some(Boolean) ? { rowNumber: index + 1, cells, hasQuoteError: errorIndexes.has(index) } : [];
+  });
+}
+
+export function isHeaderRow({ cells }: TableRow): boolean {
+  return countRequiredRoles(cells) >= MIN_HEADER_ROLE_COUNT;
+}
+
+function isMeasurementLike({ cells }: TableRow): boolean {
+  const valueCount = cells.filter((cell) => parseLengthCell(cell) ?? parseDateCell(cell)).length;
+  return valueCount >= REQUIRED_ROLES.length && cells.some(parseDateCell);
+}
+
+function isUnitRow(row: TableRow): boolean {
+  return row.cells.some(parseUnit) && !row.cells.some((cell) => parseLengthCell(cell) ?? parseDateCell(cell));
+}
+
+/** Joins a header that spans rows: a merged cell keeps its text in the row above, and units may stand below. */
+function buildTableAtHeader(rows: TableRow[], header: TableRow, delimiter: string): Table {
+  const rowAbove = rows.find(({ rowNumber }) => rowNumber === header.rowNumber - 1);
+  const rowsBelow = rows.filter(({ rowNumber }) => rowNumber > header.rowNumber);
+  const unitRow = rowsBelow[0] && isUnitRow(rowsBelow[0]) ? rowsBelow[0] : null;
+  const headerCells = header.cells.map((cell, index) => {
+    const name = cell || (rowAbove?.cells[index] ?? '');
+    const unit = parseUnit(unitRow?.cells[index] ?? '');
+    return unit ? `${name} (${unit})` : name;
+  });
+  return { delimiter, startRowNumber: header.rowNumber, headerCells, rows: rowsBelow.slice(unitRow ? 1 : 0) };
+}
+
+function buildTableAtFirstRow(rows: TableRow[], firstRow: TableRow, delimiter: string): Table {
+  const rowsAbove = rows.filter(({ rowNumber }) => rowNumber < firstRow.rowNumber);
+  const header = rowsAbove
+    .filter((row) => row.cells.filter(Boolean).length >= REQUIRED_ROLES.length)
+    .filter((row) => !isUnitRow(row) && !row.cells.some(parseDateCell))
+    .at(-1);
+  if (header) return buildTableAtHeader(rows, header, delimiter);
+  return { delimiter, startRowNumber: firstRow.rowNumber, headerCells: firstRow.cells.map(() => ''), rows };
+}
+
+/**
+ * Finds the delimiter and the header together: the pair that names the most required columns, or else the first row
+ * with a date and three numbers. Papa Parse's own detection counts fields, which titles and decimal commas mislead.
+ */
+export function findTable(fileText: string): Table | null {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    splitRows(text, delimiter, MAX_TITLE_ROW_COUNT).map((row) => ({ delimiter, row })),
+  );
+
+  const [named] = candidates
+    .filter(({ row }) => isHeaderRow(row))
+    .sort((first, second) => countRequiredRoles(second.row.cells) - countRequiredRoles(first.row.cells));
+  if (named) return buildTableAtHeader(splitRows(text, named.delimiter), named.row, named.delimiter);
+
+  const unnamed = candidates.find(({ row }) => isMeasurementLike(row));
+  return unnamed ? buildTableAtFirstRow(splitRows(text, unnamed.delimiter), unnamed.row, unnamed.delimiter) : null;
+}

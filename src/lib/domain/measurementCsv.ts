@@ -1,0 +1,109 @@
+import { createDateReader } from './csv/dateReader';
+import { REQUIRED_ROLES } from './csv/headers';
+import { getCell, resolveLayout, type CsvColumn, type Layout } from './csv/layout';
+import { readMeasurementRow } from './csv/measurementRow';
+import { ROLE_NAMES } from './csv/messages';
+import { selectDataRows, selectLastRowPerDay, sortByRowNumber } from './csv/rowSelection';
+import { findTable, type TableRow } from './csv/table';
+import type { CsvAnswers, CsvMeasurement, CsvQuestion, MeasurementRow, RowError } from './csv/types';
+import { toLocalDate } from './dates';
+import type { LocalDate } from './records';
+
+const MAX_ROW_COUNT = 100_000;
+
+export interface MeasurementCsvOptions extends CsvAnswers {
+  /** Later dates are rejected. Defaults to the device's date. */
+  today?: LocalDate;
+}
+
+export interface MeasurementCsv {
+  /** In the order of the file. */
+  measurements: CsvMeasurement[];
+  errors: RowError[];
+  /** `measurements`, each with its row number and optional columns. */
+  rows: MeasurementRow[];
+  /** What the file leaves open, including what the options have answered. */
+  questions: CsvQuestion[];
+  /** The choices for a question about a column. */
+  unnamedColumns: CsvColumn[];
+}
+
+function rejectFile(rowNumber: number, ...messages: string[]): MeasurementCsv {
+  const errors = messages.map((message) => ({ rowNumber, message }));
+  return { measurements: [], errors, rows: [], questions: [], unnamedColumns: [] };
+}
+
+function readRows(
+  tableRows: TableRow[],
+  layout: Layout,
+  { today = toLocalDate(new Date()), ...answers }: MeasurementCsvOptions,
+): Pick<MeasurementCsv, 'rows' | 'errors' | 'questions'> {
+  const rows: MeasurementRow[] = [];
+  const errors: RowError[] = [];
+  const questions: CsvQuestion[] = [];
+
+  function addQuestion(question: CsvQuestion): void {
+    if (!questions.some(({ topic }) => topic === question.topic)) questions.push(question);
+  }
+
+  const readDate = createDateReader({
+    texts: tableRows.flatMap((row) => [getCell(row, layout, 'date'), getCell(row, layout, 'pollinationDate')]),
+    knownOrder: layout.knownDateOrder,
+    answers,
+    onQuestion: addQuestion,
+  });
+  const context = { layout, answers, today, readDate, onQuestion: addQuestion };
+  for (const tableRow of tableRows) {
+    const result = readMeasurementRow(tableRow, context);
+    if ('problem' in result) errors.push({ rowNumber: tableRow.rowNumber, message: result.problem });
+    else rows.push(result.value);
+  }
+  return { rows, errors, questions };
+}
+
+/**
+ * Reads measurements from a spreadsheet saved as CSV. It does not guess: a row that depends on an unanswered question
+ * yields an error and no measurement.
+ */
+export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions = {}): MeasurementCsv {
+  if (text.trim() === '') return rejectFile(1, 'The file is empty.');
+  const table = findTable(text);
+  if (!table) {
+    return rejectFile(1, 'The file needs columns for the date, circumference, side to side and stem to blossom.');
+  }
+  const { startRowNumber } = table;
+  if (table.rows.length === 0) return rejectFile(startRowNumber, 'The file has no rows below its header.');
+  if (table.rows.length > MAX_ROW_COUNT) {
+    return rejectFile(startRowNumber, `The file has more than ${MAX_ROW_COUNT} rows. Split it into smaller files.`);
+  }
+
+  const layout = resolveLayout(table, options);
+  const { unnamedColumns } = layout;
+  const columnQuestions = layout.openRoles.map((role): CsvQuestion => ({ topic: 'column', role }));
+  const missingRoles = REQUIRED_ROLES.filter((role) => layout.columnIndexes[role] === undefined);
+  if (missingRoles.length > 0) {
+    const messages = missingRoles.map((role) => `The header needs exactly one column for the ${ROLE_NAMES[role]}.`);
+    const isAnswerable = unnamedColumns.length >= missingRoles.length;
+    return { ...rejectFile(startRowNumber, ...messages), questions: isAnswerable ? columnQuestions : [], unnamedColumns };
+  }
+
+  const dataRows = selectDataRows(table, layout);
+  const parsedRows = readRows(dataRows.rows, layout, options);
+  const { rows, errors: duplicateErrors } = selectLastRowPerDay(parsedRows.rows);
+  const errors = sortByRowNumber([...dataRows.errors, ...parsedRows.errors, ...duplicateErrors]);
+  if (rows.length === 0 && errors.length === 0) {
+    errors.push({ rowNumber: startRowNumber, message: 'No row below the header has any lengths.' });
+  }
+  return {
+    measurements: rows.map(({ pumpkinLabel, date, ccIn, ssIn, stIn }) => ({ pumpkinLabel, date, ccIn, ssIn, stIn })),
+    errors,
+    rows,
+    questions: [...columnQuestions, ...parsedRows.questions],
+    unnamedColumns,
+  };
+}
+
+export function isQuestionAnswered(question: CsvQuestion, answers: CsvAnswers): boolean {
+  const answer = question.topic === 'column' ? answers.columnIndexes?.[question.role] : answers[question.topic];
+  return answer !== undefined;
+}
