@@ -1,0 +1,24 @@
+import type { Database } from '@/lib/db/database';
+import type { EntityType, RecordByEntityType } from '@/lib/domain/records';
+
+import { ENTITY_TYPES, listRecords, RECORD_TABLES } from './recordStorage';
+
+export type RecordLists = { [Type in EntityType]: RecordByEntityType[Type][] };
+
+export type RecordCounts = Record<EntityType, number>;
+
+export async function listAllRecords(database: Database): Promise<RecordLists> {
+  const entries = [];
+  for (const entityType of ENTITY_TYPES) {
+    entries.push([entityType, await listRecords(database, entityType)]);
+  }
+  return Object.fromEntries(entries) as RecordLists;
+}
+
+export async function countAllRecords({ orm }: Database): Promise<RecordCounts> {
+  const entries = [];
+  for (const entityType of ENTITY_TYPES) {
+    entries.push([entityType, await orm.$count(RECORD_TABLES[entityType])]);
+  }
+  return Object.fromEntries(entries) as RecordCounts;
+}
