@@ -1,3 +1,5 @@
+import { joinWithAnd } from '@/lib/format/text';
+
 import { createDateReader } from './csv/dateReader';
 import { REQUIRED_ROLES } from './csv/headers';
 import { getCell, resolveLayout, type CsvColumn, type Layout } from './csv/layout';
@@ -26,11 +28,13 @@ export interface MeasurementCsv {
   questions: CsvQuestion[];
   /** The choices for a question about a column. */
   unnamedColumns: CsvColumn[];
+  /** No answer can make the file readable. Its one error says why. */
+  isFileRejected: boolean;
 }
 
-function rejectFile(rowNumber: number, ...messages: string[]): MeasurementCsv {
-  const errors = messages.map((message) => ({ rowNumber, message }));
-  return { measurements: [], errors, rows: [], questions: [], unnamedColumns: [] };
+function rejectFile(rowNumber: number, message: string): MeasurementCsv {
+  const errors = [{ rowNumber, message }];
+  return { measurements: [], errors, rows: [], questions: [], unnamedColumns: [], isFileRejected: true };
 }
 
 function readRows(
@@ -82,9 +86,10 @@ export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions
   const columnQuestions = layout.openRoles.map((role): CsvQuestion => ({ topic: 'column', role }));
   const missingRoles = REQUIRED_ROLES.filter((role) => layout.columnIndexes[role] === undefined);
   if (missingRoles.length > 0) {
-    const messages = missingRoles.map((role) => `The header needs exactly one column for the ${ROLE_NAMES[role]}.`);
-    const isAnswerable = unnamedColumns.length >= missingRoles.length;
-    return { ...rejectFile(startRowNumber, ...messages), questions: isAnswerable ? columnQuestions : [], unnamedColumns };
+    const roleNames = joinWithAnd(missingRoles.map((role) => `one ${ROLE_NAMES[role]} column`));
+    const rejection = rejectFile(startRowNumber, `The header must name exactly ${roleNames}.`);
+    if (unnamedColumns.length < missingRoles.length) return rejection;
+    return { ...rejection, questions: columnQuestions, unnamedColumns, isFileRejected: false };
   }
 
   const dataRows = selectDataRows(table, layout);
@@ -92,7 +97,7 @@ export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions
   const { rows, errors: duplicateErrors } = selectLastRowPerDay(parsedRows.rows);
   const errors = sortByRowNumber([...dataRows.errors, ...parsedRows.errors, ...duplicateErrors]);
   if (rows.length === 0 && errors.length === 0) {
-    errors.push({ rowNumber: startRowNumber, message: 'No row below the header has any lengths.' });
+    return rejectFile(startRowNumber, 'No row below the header has any lengths.');
   }
   return {
     measurements: rows.map(({ pumpkinLabel, date, ccIn, ssIn, stIn }) => ({ pumpkinLabel, date, ccIn, ssIn, stIn })),
@@ -100,6 +105,7 @@ export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions
     rows,
     questions: [...columnQuestions, ...parsedRows.questions],
     unnamedColumns,
+    isFileRejected: false,
   };
 }
 

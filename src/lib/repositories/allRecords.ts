@@ -5,7 +5,7 @@ import { ENTITY_TYPES, listRecords, RECORD_TABLES } from './recordStorage';
 
 export type RecordLists = { [Type in EntityType]: RecordByEntityType[Type][] };
 
-export type RecordCounts = Record<EntityType, number>;
+export type RecordCounts = Record<EntityType | 'total', number>;
 
 export async function listAllRecords(database: Database): Promise<RecordLists> {
   const entries = [];
@@ -16,9 +16,10 @@ export async function listAllRecords(database: Database): Promise<RecordLists> {
 }
 
 export async function countAllRecords({ orm }: Database): Promise<RecordCounts> {
-  const entries = [];
+  const entries: [EntityType, number][] = [];
   for (const entityType of ENTITY_TYPES) {
     entries.push([entityType, await orm.$count(RECORD_TABLES[entityType])]);
   }
-  return Object.fromEntries(entries) as RecordCounts;
+  const total = entries.reduce((sum, [, count]) => sum + count, 0);
+  return { ...Object.fromEntries(entries), total } as RecordCounts;
 }

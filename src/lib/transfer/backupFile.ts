@@ -92,3 +92,8 @@ export function parseBackup(text: string): { backup: Backup } | { problem: strin
   const settings = backupSettingsSchema.safeParse(body.settings).data ?? null;
   return { backup: { exportedAt: body.exportedAt, settings, ...parseEntries(body.records) } };
 }
+
+export function findLatestSeason({ entries }: Backup): number | undefined {
+  const seasonYears = new Set(entries.flatMap(({ record }) => ('sowDate' in record ? record.seasonYear : [])));
+  return seasonYears.size > 0 ? Math.max(...seasonYears) : undefined;
+}

@@ -40,6 +40,10 @@ export function countRows(plans: SeriesPlan[], outcome: RowOutcome): number {
   return plans.reduce((total, plan) => total + plan[outcome].length, 0);
 }
 
+export function countCsvWrites(plans: SeriesPlan[], replacesConflicts: boolean): number {
+  return countRows(plans, 'added') + (replacesConflicts ? countRows(plans, 'conflicting') : 0);
+}
+
 /** Sorts each pumpkin's rows by what importing would do to them. */
 export function planCsvImport({ seriesList, choices, today }: CsvImportRequest, garden: GardenIndex): SeriesPlan[] {
   const reservedIds = new Set(seriesList.map(({ pumpkinId }) => pumpkinId));

@@ -52,10 +52,10 @@ export function findDestination(
   return series.plantName === null ? null : getOnlyId(plants);
 }
 
-/** Returns the plants that the grower may choose for a series: those of its season, then of the two around it. */
-export function listNearbyPlants({ seasonYear }: PumpkinSeries, garden: GardenIndex): Plant[] {
+/** Returns the plants that the grower may choose for a series: its season's, those a year away, and matchedPlantId. */
+export function listNearbyPlants({ seasonYear }: PumpkinSeries, garden: GardenIndex, matchedPlantId?: string): Plant[] {
   const getYearDistance = (plant: Plant): number => Math.abs(plant.seasonYear - seasonYear);
   return [...garden.plantsById.values()]
-    .filter((plant) => getYearDistance(plant) <= 1)
+    .filter((plant) => getYearDistance(plant) <= 1 || plant.id === matchedPlantId)
     .sort((first, second) => getYearDistance(first) - getYearDistance(second));
 }

@@ -101,7 +101,7 @@ export const COLUMN_FACTORIES: ColumnFactories = {
   ],
   expense: (context) => [
     defineColumn('Date', (expense) => expense.date),
-    defineColumn('Amount', (expense) => convertToMajorUnits(expense.amountMinor, expense.currency)),
+    defineColumn('Amount', convertToMajorUnits),
     defineColumn('Currency', (expense) => expense.currency),
     defineColumn('Category', (expense) => expense.category),
     defineTextColumn('Note', (expense) => expense.note),
