@@ -62,7 +62,8 @@ export function importMeasurements(database: Database, options: CsvImportOptions
     }
 
     for (const plan of planCsvImport(options, garden)) {
-      if (!isSeriesSettled(plan)) throw new Error(`series ${JSON.stringify(plan.series.key)} lacks a destination or label`);
+      if (!isSeriesSettled(plan))
+        throw new Error(`series ${JSON.stringify(plan.series.key)} lacks a destination or label`);
       const pumpkinId = plan.storedPumpkin?.id ?? addPumpkin(plan);
       const rows = replacesConflicts ? [...plan.added, ...plan.conflicting] : plan.added;
       for (const { date, ccIn, ssIn, stIn, source, confidence } of rows) {

@@ -26,7 +26,11 @@ export function defineTextColumn<Item>(
 }
 
 /** Where the decimal separator is a comma, Excel expects semicolons between fields. */
-export function writeCsv<Item>(items: Item[], columns: ExportColumn<Item>[], decimalSeparator: DecimalSeparator): string {
+export function writeCsv<Item>(
+  items: Item[],
+  columns: ExportColumn<Item>[],
+  decimalSeparator: DecimalSeparator,
+): string {
   const rows = items.map((item) =>
     columns.map(({ getValue }) => {
       const value = getValue(item);

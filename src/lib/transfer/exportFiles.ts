@@ -63,7 +63,11 @@ async function buildCsvText(transaction: Database, entityType: EntityType, conte
   return writeCsv(lines, listMeasurementColumns(context), context.decimalSeparator);
 }
 
-export function exportCsv(database: Database, entityType: EntityType, options: CsvExportOptions): Promise<SharedContent> {
+export function exportCsv(
+  database: Database,
+  entityType: EntityType,
+  options: CsvExportOptions,
+): Promise<SharedContent> {
   return database.runTransaction(async (transaction) => ({
     fileName: buildFileName(CSV_BASE_NAMES[entityType], 'csv'),
     mimeType: 'text/csv',

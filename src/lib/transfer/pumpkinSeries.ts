@@ -8,8 +8,10 @@ import { sortByDate } from './collections';
 const MAX_SERIES_DAY_COUNT = 200;
 
 /** The rows of one pumpkin in an imported file. */
-export interface PumpkinSeries
-  extends Pick<MeasurementRow, 'pumpkinId' | 'pumpkinLabel' | 'plantName' | 'pollinationDate'> {
+export interface PumpkinSeries extends Pick<
+  MeasurementRow,
+  'pumpkinId' | 'pumpkinLabel' | 'plantName' | 'pollinationDate'
+> {
   key: string;
   seasonYear: number;
   firstDate: LocalDate;

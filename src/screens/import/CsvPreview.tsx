@@ -75,7 +75,9 @@ function CsvReview({ text, garden, actions }: CsvPreviewProps & { garden: Garden
           <Text role="heading" variant="headline">
             A quick check first
           </Text>
-          <Text color="secondaryText">This file can be read in more than one way, and only you know which is right.</Text>
+          <Text color="secondaryText">
+            This file can be read in more than one way, and only you know which is right.
+          </Text>
         </>
       ) : (
         <PreviewHero

@@ -24,7 +24,11 @@ export function ImportIntro({ actions }: { actions: ImportActions }): ReactEleme
       </Text>
       <Text color="secondaryText">You see what will be added before anything is saved.</Text>
       <List>
-        <Row icon={Sheet} title="Your own spreadsheet" subtitle="Saved as CSV, with a date, CC, SS and ST in each row" />
+        <Row
+          icon={Sheet}
+          title="Your own spreadsheet"
+          subtitle="Saved as CSV, with a date, CC, SS and ST in each row"
+        />
         <Row icon={Globe} title="PumpkinPal" subtitle="Its export of one pumpkin, or of all of them" />
         <Row icon={ArchiveRestore} title="An Overtop export" subtitle="A JSON backup, or the measurements CSV" />
       </List>

@@ -16,7 +16,9 @@ interface AnotherFileButtonProps {
 }
 
 export function AnotherFileButton({ actions, variant }: AnotherFileButtonProps): ReactElement {
-  return <Button label="Choose another file" variant={variant} isPending={actions.isPicking} onPress={actions.pickFile} />;
+  return (
+    <Button label="Choose another file" variant={variant} isPending={actions.isPicking} onPress={actions.pickFile} />
+  );
 }
 
 export function UnusableFileState({ message, actions }: { message: string; actions: ImportActions }): ReactElement {

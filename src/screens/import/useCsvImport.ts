@@ -33,7 +33,10 @@ export function useCsvImport(text: string, garden: GardenIndex): CsvImport {
 
   const csv = useMemo(() => parseMeasurementCsv(text, { ...answers, today }), [text, answers, today]);
   const seriesList = useMemo(() => listPumpkinSeries(csv.rows), [csv]);
-  const plans = useMemo(() => planCsvImport({ seriesList, choices, today }, garden), [seriesList, choices, today, garden]);
+  const plans = useMemo(
+    () => planCsvImport({ seriesList, choices, today }, garden),
+    [seriesList, choices, today, garden],
+  );
 
   return {
     csv,

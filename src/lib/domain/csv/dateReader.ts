@@ -55,7 +55,6 @@ export function createDateReader({ texts, knownOrder, answers, onQuestion }: Dat
   }
 
   return function readDate(text, rowYear) {
-    if (text === '') return { problem: 'The date is missing.' };
     const cell = cellsByText.get(text);
     if (!cell) return { problem: `${quoteCell(text)} is not a calendar date. Write it like 2026-08-25.` };
     const date = datesByText.get(text);

@@ -6,9 +6,7 @@ const HEADER_PATTERNS = {
   date: [/^(date|datum|fecha|datetime|datemeasured|measure(ment|d)?date|measuredon)$/, /^(measured|timestamp|when)$/],
   ccIn: [/^(cc|cir|circ|circum|circumf|circumfe?r[ea]nce|girth|umfang|circonference|omtrek)+$/, /^c$/],
   ssIn: [/^(ss|s2s|sts|stos|side(to|2)?side)+$/],
-  stIn: [
-    /^(st|sb|stb|stem(to|2)?blossom(end)?|blossomtostem|ee|e2e|ete|etoe|end(to|2)?end|fb|ftb|front(to|2)?back)+$/,
-  ],
+  stIn: [/^(st|sb|stb|stem(to|2)?blossom(end)?|blossomtostem|ee|e2e|ete|etoe|end(to|2)?end|fb|ftb|front(to|2)?back)+$/],
   // PumpkinPal's pumpkinId holds the name.
   pumpkinLabel: [/^((pumpkin|fruit)(name|label)?|kurbis|citrouille|pompoen)$/, /^(name|label)$/, /^pumpkinid$/],
   pumpkinId: [/^pumpkinid$/],

@@ -2,6 +2,7 @@ import { validate as isUuid } from 'uuid';
 
 import { parseLength } from '@/lib/domain/length';
 import { MAX_PLANT_NAME_LENGTH, MAX_PUMPKIN_LABEL_LENGTH, MAX_YEAR, MIN_YEAR } from '@/lib/domain/limits';
+import { parseGroupedNumber } from '@/lib/domain/numbers';
 import type { LocalDate } from '@/lib/domain/records';
 
 import { getNameKey, quoteCell, readName } from './cellText';
@@ -42,7 +43,7 @@ function readIdentity(row: TableRow, layout: Layout): CellResult<PumpkinIdentity
   if (problem) return { problem };
 
   const idText = getCell(row, layout, 'pumpkinId').toLowerCase();
-  const year = Number(getCell(row, layout, 'seasonYear'));
+  const year = parseGroupedNumber(getCell(row, layout, 'seasonYear')) ?? NaN;
   return {
     value: {
       pumpkinKey: [idText, plantName, label].map(getNameKey).join('\n'),
@@ -62,6 +63,7 @@ function readOrigin(row: TableRow, layout: Layout): Pick<MeasurementRow, 'source
 
 export function readMeasurementRow(row: TableRow, context: RowContext): CellResult<MeasurementRow> {
   const { layout, readDate, today } = context;
+  if (getCell(row, layout, 'date') === '') return { problem: 'The date is missing.' };
   const identity = readIdentity(row, layout);
   if ('problem' in identity) return identity;
 
