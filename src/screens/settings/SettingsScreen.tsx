@@ -7,6 +7,7 @@ import { NotificationsSection } from '@/screens/calendar/NotificationsSection';
 
 import { AppearanceSection } from './AppearanceSection';
 import { GrowingSection } from './GrowingSection';
+import { TransferSection } from './TransferSection';
 import { UnitsSection } from './UnitsSection';
 
 export function SettingsScreen(): ReactElement {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
         <GrowingSection />
         <NotificationsSection />
         <AppearanceSection />
+        <TransferSection />
       </ScrollBody>
     </Screen>
   );
