@@ -2,10 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
 import { Field } from '@/components/forms/Field';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { FieldBinding } from '@/hooks/useForm';
@@ -14,9 +15,10 @@ import { MAX_ATTACHED_PHOTO_COUNT } from '@/lib/domain/limits';
 import type { PhotoAttachment } from '@/lib/domain/photos';
 import type { PickContext } from '@/stores/pickContextStorage';
 import { RADII } from '@/theme/tokens';
-import { createStylesHook, useColors } from '@/theme/useTheme';
+import { createStylesHook } from '@/theme/useTheme';
 
 import { FileImage, MissingPhoto, PhotoImage } from './PhotoImage';
+import { AddPhotoTile, PhotoTile } from './PhotoTile';
 import { usePhotoPicker } from './usePhotoPicker';
 
 const TILE_SIZE = 80;
@@ -27,6 +29,8 @@ interface PhotosFieldProps extends FieldBinding<PhotoAttachment[]> {
   context: Partial<PickContext>;
   maxCount?: number;
   hint?: string;
+  /** Without photos, the field is one small button. */
+  isCompact?: boolean;
 }
 
 function StoredAttachmentImage({ photoId }: { photoId: string }): ReactElement | null {
@@ -41,10 +45,10 @@ export function PhotosField({
   onChange,
   context,
   maxCount = MAX_ATTACHED_PHOTO_COUNT,
+  isCompact = false,
   ...fieldProps
 }: PhotosFieldProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const { pickPhotos, isPicking } = usePhotoPicker();
 
   async function addPhotos(): Promise<void> {
@@ -52,11 +56,14 @@ export function PhotosField({
     if (photos.length > 0) onChange([...attachments, ...photos.map((picked) => ({ id: randomUUID(), picked }))]);
   }
 
+  if (isCompact && attachments.length === 0) {
+    return <Chip label="Add photo" icon={Camera} disabled={isPicking} onPress={addPhotos} style={styles.compact} />;
+  }
   return (
     <Field label="Photos" {...fieldProps}>
       <View style={styles.tiles}>
         {attachments.map(({ id, picked }, index) => (
-          <View key={id} style={styles.tile}>
+          <PhotoTile key={id} size={TILE_SIZE}>
             {picked ? <FileImage uri={picked.uri} /> : <StoredAttachmentImage photoId={id} />}
             <Touchable
               aria-label={`Remove photo ${index + 1}`}
@@ -68,17 +75,9 @@ export function PhotosField({
                 <Icon icon={X} size={14} />
               </View>
             </Touchable>
-          </View>
+          </PhotoTile>
         ))}
-        {attachments.length < maxCount && (
-          <Touchable aria-label="Add photo" disabled={isPicking} onPress={addPhotos} style={styles.tile}>
-            {isPicking ? (
-              <ActivityIndicator aria-hidden color={colors.text} />
-            ) : (
-              <Icon icon={Camera} size={24} color="accentText" />
-            )}
-          </Touchable>
-        )}
+        {attachments.length < maxCount && <AddPhotoTile size={TILE_SIZE} isPending={isPicking} onPress={addPhotos} />}
       </View>
     </Field>
   );
@@ -86,16 +85,8 @@ export function PhotosField({
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
+    compact: { alignSelf: 'center' },
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-    tile: {
-      width: TILE_SIZE,
-      height: TILE_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-      overflow: 'hidden',
-      borderRadius: RADII.input,
-      backgroundColor: colors.pageControl,
-    },
     removeTarget: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: 4 },
     removeMark: { padding: 5, borderRadius: RADII.capsule, backgroundColor: colors.card },
   }),

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { getYear } from './dates';
 import { MAX_YEAR, MIN_YEAR } from './limits';
-import type { LocalDate, LocalDateTime, Photo } from './records';
+import type { Draft, LocalDate, LocalDateTime, Photo, StoredRecord } from './records';
 
 export const MAX_LONG_EDGE_PX = 1600;
 
@@ -30,6 +30,10 @@ export interface PhotoAttachment {
   id: string;
   picked: PickedPhoto | null;
 }
+
+export type DraftWithAttachments<Entity extends StoredRecord> = Omit<Draft<Entity>, 'photoIds'> & {
+  attachments: PhotoAttachment[];
+};
 
 /** The plant and the pumpkin in whose galleries a photo appears, and with which it is deleted. */
 export type PhotoOwner = Pick<Photo, 'plantId' | 'pumpkinId'>;

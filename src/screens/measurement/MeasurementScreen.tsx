@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { PhotosField } from '@/components/photos/PhotosField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +30,7 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
   // Read once: saving under another date removes this id while the form is still on screen.
   const [edited] = useState(() => history.measurements.find(({ id }) => id === measurementId));
   const [activeDimension, setActiveDimension] = useState<TapeDimension>('ccIn');
-  const { draft, dateError, isSubmitted, saveAction, deleteAction } = useMeasurementForm(history, edited);
+  const { draft, photosField, dateError, isSubmitted, saveAction, deleteAction } = useMeasurementForm(history, edited);
 
   return (
     <Screen>
@@ -58,6 +59,11 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
           {TAPE_HINTS[activeDimension]}
           {'\n'}Slide a tape, or tap a number to type it.
         </Text>
+        <PhotosField
+          context={{ plantId: history.plant.id, pumpkinId: history.pumpkin.id }}
+          isCompact
+          {...photosField}
+        />
         {edited && (
           <TextButton label="Delete measurement" color="destructive" onPress={() => deleteAction.run(edited)} />
         )}

@@ -4,13 +4,17 @@ import { useState } from 'react';
 import { requestConfirmation } from '@/components/sheets/requestConfirmation';
 import { useAsyncAction, DELETE_FAILURE_MESSAGE, type AsyncAction } from '@/hooks/useAsyncAction';
 import { useDatabase } from '@/hooks/useDatabase';
+import type { FieldBinding } from '@/hooks/useForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { EstimatedMeasurement } from '@/lib/domain/estimate';
+import { toAttachments, type PhotoAttachment } from '@/lib/domain/photos';
 import { describeMeasurementDateError } from '@/lib/format/measurementDateError';
 import { playSuccessHaptic } from '@/lib/platform/haptics';
 import { saveMeasurement } from '@/lib/repositories/measurementRepository';
+import { saveWithAttachments } from '@/lib/repositories/photoFiles';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { deleteRecords } from '@/lib/repositories/recordWrites';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -21,6 +25,7 @@ import { useMeasurementDraft, type MeasurementDraft } from './useMeasurementDraf
 
 export interface MeasurementForm {
   draft: MeasurementDraft;
+  photosField: FieldBinding<PhotoAttachment[]>;
   dateError: string | undefined;
   /** Row errors show from the first save on. */
   isSubmitted: boolean;
@@ -33,11 +38,14 @@ export function useMeasurementForm(
   edited: EstimatedMeasurement | undefined,
 ): MeasurementForm {
   const database = useDatabase();
+  const { photoStorage } = useServices();
   const formatter = useFormatter();
   const today = useToday();
   const formulaId = useSettingsStore((settings) => settings.formulaId);
   const draft = useMeasurementDraft(measurements, edited);
-  const { leaveScreen, hasLeftScreen } = useLeaveGuard(draft.hasChanges);
+  const [changedAttachments, setAttachments] = useState<PhotoAttachment[] | null>(null);
+  const attachments = changedAttachments ?? toAttachments(edited?.photoIds ?? []);
+  const { leaveScreen, hasLeftScreen } = useLeaveGuard(draft.hasChanges || changedAttachments !== null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const { date, source } = draft;
@@ -55,8 +63,11 @@ export function useMeasurementForm(
     if (!lengths || !(await confirmReplacement(replaced, formatter))) return;
 
     const confidence = source === 'photo' ? (edited?.confidence ?? null) : null;
-    const fields = { ...lengths, pumpkinId: pumpkin.id, date, source, confidence, photoIds: edited?.photoIds ?? [] };
-    await saveMeasurement(database, fields, edited?.id);
+    const fields = { ...lengths, pumpkinId: pumpkin.id, date, source, confidence };
+    const owner = { plantId: pumpkin.plantId, pumpkinId: pumpkin.id };
+    await saveWithAttachments(database, { photoStorage, attachments, owner }, (transaction, photoIds) =>
+      saveMeasurement(transaction, { ...fields, photoIds }, edited?.id),
+    );
     playSuccessHaptic();
     leaveScreen(edited ? undefined : openPumpkinDetail);
   });
@@ -74,5 +85,6 @@ export function useMeasurementForm(
     leaveScreen();
   }, DELETE_FAILURE_MESSAGE);
 
-  return { draft, dateError, isSubmitted, saveAction, deleteAction };
+  const photosField = { value: attachments, onChange: setAttachments };
+  return { draft, photosField, dateError, isSubmitted, saveAction, deleteAction };
 }

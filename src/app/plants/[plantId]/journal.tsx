@@ -1,0 +1,1 @@
+export { PlantJournalScreen as default } from '@/screens/journal/PlantJournalScreen';
