@@ -1,7 +1,5 @@
 import type { PhotoStorage } from '@/lib/platform/photoStorage';
 
-const URI_PREFIX = 'memory://';
-
 export interface FakePhotoStorage extends PhotoStorage {
   /** The content of each stored file by photo id, which is also its localUri. */
   files: Map<string, Uint8Array<ArrayBuffer>>;
@@ -9,11 +7,6 @@ export interface FakePhotoStorage extends PhotoStorage {
 
 export function createFakePhotoStorage(): FakePhotoStorage {
   const files: FakePhotoStorage['files'] = new Map();
-
-  /** The content of a file outside the storage is the text of its URI. */
-  function readBytes(uri: string): Uint8Array<ArrayBuffer> {
-    return files.get(uri.replace(URI_PREFIX, '')) ?? new TextEncoder().encode(uri);
-  }
 
   async function storeBytes(photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
     files.set(photoId, bytes);
@@ -23,9 +16,9 @@ export function createFakePhotoStorage(): FakePhotoStorage {
   return {
     files,
     storeBytes,
-    storeFile: (photoId, sourceUri) => storeBytes(photoId, readBytes(sourceUri)),
-    resolveUri: async (localUri) => (files.has(localUri) ? URI_PREFIX + localUri : null),
-    createUploadPart: async (uri) => new Blob([readBytes(uri)], { type: 'image/jpeg' }),
+    // The content of a picked file is the text of its URI.
+    storeFile: (photoId, sourceUri) => storeBytes(photoId, new TextEncoder().encode(sourceUri)),
+    resolveUri: async (localUri) => (files.has(localUri) ? `memory://${localUri}` : null),
     listPhotoIds: async () => [...files.keys()],
     deleteFiles: async (photoIds) => photoIds.forEach((photoId) => files.delete(photoId)),
     deleteTemporaryFile: () => undefined,

@@ -7,9 +7,6 @@ const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 /** Room for a full-size capture and its reduced copy. */
 const MIN_FREE_BYTES = 20_000_000;
 
-/** React Native's FormData takes a file descriptor where a browser's takes a Blob. */
-export type UploadPart = Blob | { uri: string; name: string; type: string };
-
 /** The files of photos. A localUri is relative to the document directory, because iOS moves that directory. */
 export interface PhotoStorage {
   /** Copies the file at sourceUri, and returns the localUri of the copy. */
@@ -18,8 +15,6 @@ export interface PhotoStorage {
   storeBytes(photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
   /** Returns an absolute URI that is valid until the app exits, or null if the file is missing. */
   resolveUri(localUri: string): Promise<string | null>;
-  /** `uri` is that of a picked photo, or a result of resolveUri. */
-  createUploadPart(uri: string): Promise<UploadPart>;
   listPhotoIds(): Promise<string[]>;
   deleteFiles(photoIds: string[]): Promise<void>;
   deleteTemporaryFile(uri: string): void;
@@ -60,7 +55,6 @@ export function createPhotoStorage(): PhotoStorage {
       const file = new File(Paths.document, localUri);
       return file.exists ? file.uri : null;
     },
-    createUploadPart: async (uri) => ({ uri, name: `photo${FILE_EXTENSION}`, type: 'image/jpeg' }),
     async listPhotoIds() {
       const directory = getPhotoDirectory();
       return directory.exists ? directory.list().map(({ name }) => name.replace(FILE_EXTENSION, '')) : [];
