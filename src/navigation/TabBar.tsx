@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Crown from 'lucide-react-native/icons/crown';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
@@ -17,6 +18,7 @@ import { createStylesHook } from '@/theme/useTheme';
 const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'index', label: 'Garden', icon: Sprout },
   { routeName: 'calendar', label: 'Calendar', icon: CalendarDays },
+  { routeName: 'journal', label: 'Journal', icon: NotebookPen },
   { routeName: 'pro', label: 'Pro', icon: Crown },
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];

@@ -15,6 +15,9 @@ import { joinDetails } from '@/lib/format/text';
 import { getPlantSummary } from '@/lib/repositories/plantRepository';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { UpcomingTasksSection } from '@/screens/calendar/UpcomingTasksSection';
+import { RecentEntriesSection } from '@/screens/journal/RecentEntriesSection';
+import { MilestonesSection } from '@/screens/milestones/MilestonesSection';
+import { PhotosSection } from '@/screens/photos/PhotosSection';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { PumpkinsSection } from './PumpkinsSection';
@@ -33,6 +36,9 @@ function PlantDetail({ plant, pumpkins }: PlantSummary): ReactElement {
         <LeaderHero pumpkins={pumpkins} groupName="this vine" />
         <PumpkinsSection plant={plant} pumpkins={pumpkins} />
         <UpcomingTasksSection plantId={plant.id} />
+        <PhotosSection plantId={plant.id} />
+        <RecentEntriesSection plantId={plant.id} />
+        <MilestonesSection plantId={plant.id} />
         {plant.notes !== '' && (
           <Section title="Notes">
             <Text selectable>{plant.notes}</Text>

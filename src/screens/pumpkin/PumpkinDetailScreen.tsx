@@ -9,6 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { formatCross } from '@/lib/domain/cross';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { MilestonesSection } from '@/screens/milestones/MilestonesSection';
+import { PhotosSection } from '@/screens/photos/PhotosSection';
 
 import { GainTiles } from './GainTiles';
 import { NextPumpkinCard } from './NextPumpkinCard';
@@ -38,6 +40,8 @@ function PumpkinDetail({ pumpkin, plant, measurements }: PumpkinHistory): ReactE
         {isJustMeasured === 'true' && <NextPumpkinCard currentPumpkinId={pumpkin.id} seasonYear={plant.seasonYear} />}
         <PumpkinActions pumpkin={pumpkin} />
         {measurements.length > 0 && <RecentMeasurementsSection pumpkinId={pumpkin.id} measurements={measurements} />}
+        <MilestonesSection plantId={plant.id} pumpkinId={pumpkin.id} />
+        <PhotosSection plantId={plant.id} pumpkinId={pumpkin.id} />
         <PumpkinFactsSection pumpkin={pumpkin} plant={plant} />
       </ScrollBody>
     </Screen>
