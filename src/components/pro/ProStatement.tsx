@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PumpkinArtwork } from '@/components/illustrations/PumpkinArtwork';
 import { Text } from '@/components/ui/Text';
-
-const MIN_FULL_SIZE_WIDTH = 375;
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 /** The opening of the Pro hub: two large lines beside the pumpkin. */
 export function ProStatement({ text }: { text: string }): ReactElement {
-  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.statement}>
-      <Text variant={isNarrow ? 'headline' : 'statement'} style={styles.text}>
+      <Text fontSize={isNarrow ? 34 : 40} style={styles.text}>
         {text}
       </Text>
-      <PumpkinArtwork width={isNarrow ? 76 : 92} />
+      <PumpkinArtwork width={isNarrow ? 76 : 84} />
     </View>
   );
 }

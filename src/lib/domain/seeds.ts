@@ -2,6 +2,7 @@ import { formatCross } from './cross';
 import { getResultSeasonYear } from './leaderboard';
 import { parseGroupedNumber, roundToDigits } from './numbers';
 import type { Plant, Pumpkin, ResultType, Seed } from './records';
+import { filterByWords } from './textSearch';
 
 /** What growers write after the weight of a result that is not official. */
 const RESULT_MARKS: Record<ResultType, string> = { official: '', exhibition: 'EXH', damaged: 'DMG', unofficial: 'UOW' };
@@ -19,22 +20,8 @@ export function sortSeeds(seeds: Seed[]): Seed[] {
     .map(({ seed }) => seed);
 }
 
-/** Drops letter case, accents and number separators, so that "1624 kurbis" matches "1,624.8 Kürbis". */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f.,]/g, '')
-    .toLowerCase();
-}
-
-/** Returns the seeds that have every word of searchText in their label, source, year or notes. */
 export function searchSeeds(seeds: Seed[], searchText: string): Seed[] {
-  const words = normalizeSearchText(searchText).match(/\S+/g);
-  if (!words) return seeds;
-  return seeds.filter(({ label, source, year, notes }) => {
-    const seedText = normalizeSearchText([label, source, year, notes].join(' '));
-    return words.every((word) => seedText.includes(word));
-  });
+  return filterByWords(seeds, searchText, ({ label, source, year, notes }) => [label, source, year, notes].join(' '));
 }
 
 export function sumSeedQuantities(seeds: Seed[]): number {

@@ -14,17 +14,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { usePlants } from '@/hooks/usePlants';
 import { useSelectedSeason } from '@/hooks/useSeason';
 import type { Expense } from '@/lib/domain/records';
 import { capitalizeText, joinDetails } from '@/lib/format/text';
-import { listSeasonExpenses } from '@/lib/repositories/expenseRepository';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 import { CATEGORY_DETAILS } from './expenseOptions';
 import { ExpenseSummary } from './ExpenseSummary';
 import { useMoneyFormatter } from './useMoney';
+import { useSeasonExpenses } from './useSeasonExpenses';
 
 function openExpenseForm(): void {
   router.navigate('/expenses/new');
@@ -47,7 +46,7 @@ export function ExpensesScreen(): ReactElement {
   const { formatMoney } = useMoneyFormatter();
   const plants = usePlants();
   const seasonYear = useSelectedSeason();
-  const query = useLocalQuery(['expenses', seasonYear], (database) => listSeasonExpenses(database, seasonYear));
+  const query = useSeasonExpenses(seasonYear);
 
   function renderExpense(expense: Expense): ReactElement {
     const { label, icon } = CATEGORY_DETAILS[expense.category];

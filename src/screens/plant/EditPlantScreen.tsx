@@ -10,7 +10,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecord';
 import type { Plant } from '@/lib/domain/records';
 import { countPlantDependents, deleteWithDependents } from '@/lib/repositories/deleteCascade';
+import { listRecords } from '@/lib/repositories/recordStorage';
 import { updateRecord } from '@/lib/repositories/recordWrites';
+import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
 import { selectSeason } from '@/stores/seasonStore';
 
 import { PlantFields } from './PlantFields';
@@ -23,6 +25,7 @@ function returnToGarden(): void {
 function EditPlantForm({ plant }: { plant: Plant }): ReactElement {
   const database = useDatabase();
   const formatter = useFormatter();
+  const { describeDeletion } = useWithdrawalWarnings();
   const initialValues: PlantFormValues = { ...plant, seedLabel: plant.seedLabel ?? '' };
   const form = useForm({
     initialValues,
@@ -36,7 +39,8 @@ function EditPlantForm({ plant }: { plant: Plant }): ReactElement {
 
   async function deletePlant(): Promise<void> {
     const counts = await countPlantDependents(database, plant.id);
-    const consequences = ['Its tasks, journal entries and expenses stay, for the whole patch.'];
+    const pumpkins = (await listRecords(database, 'pumpkin')).filter(({ plantId }) => plantId === plant.id);
+    const consequences = [describeDeletion(pumpkins), 'Its tasks, journal entries and expenses stay, for the whole patch.'];
     const options = { name: plant.name, confirmLabel: 'Delete plant', counts, consequences };
     if (!(await requestCascadeConfirmation(options, formatter))) return;
     await deleteWithDependents(database, 'plant', [plant.id]);

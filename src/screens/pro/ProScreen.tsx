@@ -1,7 +1,67 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { PRO_FEATURES } from '@/components/pro/proFeatures';
 import { ProOffer } from '@/components/pro/ProOffer';
+import { ProStatement } from '@/components/pro/ProStatement';
+import { PurchaseButtons } from '@/components/pro/PurchaseButtons';
+import { requestChoice } from '@/components/sheets/requestChoice';
+import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import type { Option } from '@/components/ui/option';
+import { Row } from '@/components/ui/Row';
+import { useSeasonPlants } from '@/hooks/usePlants';
+import { useSelectedSeason } from '@/hooks/useSeason';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useIsPro } from '@/stores/entitlementStore';
+import { useAccount } from '@/stores/sessionStore';
+
+import { ProTiles } from './ProTiles';
+
+/** Opens a tool of one plant or pumpkin, and asks which when there are several. `options` have ids as values. */
+async function openTool(noun: 'plant' | 'pumpkin', options: Option<string>[], routeName: string): Promise<void> {
+  if (options.length === 0) {
+    const isConfirmed = await requestConfirmation({
+      title: `No ${noun}s this season`,
+      message: `Add a ${noun} in the Garden first.`,
+      confirmLabel: 'Go to the Garden',
+    });
+    if (isConfirmed) router.navigate('/');
+    return;
+  }
+  const id = options.length === 1 ? options[0]?.value : await requestChoice({ title: `Which ${noun}?`, options });
+  if (id !== undefined) router.navigate(`/${noun}s/${id}/${routeName}`);
+}
+
+function UnlockedHub(): ReactElement {
+  const isGuest = useAccount()?.email === null;
+  const { data: plants = [] } = useSeasonPlants(useSelectedSeason());
+  const plantOptions = plants.map(({ plant }) => ({ value: plant.id, label: plant.name }));
+  const pumpkinOptions = plants.flatMap(({ plant, pumpkins }) =>
+    pumpkins.map(({ pumpkin }) => ({ value: pumpkin.id, label: pumpkin.label, description: plant.name })),
+  );
+  return (
+    <Screen>
+      <ScreenHeader title="Pro" />
+      <ScrollBody>
+        <ProStatement text={'Unlocked.\nYours for life.'} />
+        <ProTiles />
+        <List>
+          <Row {...PRO_FEATURES.export} onPress={() => router.navigate('/export')} />
+          <Row {...PRO_FEATURES.chart} onPress={() => openTool('pumpkin', pumpkinOptions, 'chart')} />
+          <Row {...PRO_FEATURES.photoEstimate} onPress={() => openTool('pumpkin', pumpkinOptions, 'photo-estimate')} />
+          <Row {...PRO_FEATURES.plantDoctor} onPress={() => openTool('plant', plantOptions, 'doctor')} />
+        </List>
+        {isGuest && <Notice message="Add an e-mail in Settings to have Pro and your garden on your other devices." />}
+        <PurchaseButtons />
+      </ScrollBody>
+    </Screen>
+  );
+}
 
 export function ProScreen(): ReactElement {
-  return <ProOffer />;
+  return useIsPro() ? <UnlockedHub /> : <ProOffer />;
 }

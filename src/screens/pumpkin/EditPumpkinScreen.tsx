@@ -10,6 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { countPumpkinDependents, deleteWithDependents } from '@/lib/repositories/deleteCascade';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
+import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
 
 import { PumpkinFields } from './PumpkinFields';
 import { createPumpkinFormSchema } from './pumpkinForm';
@@ -22,6 +23,7 @@ function openPlantOverGarden(plantId: string): void {
 function EditPumpkinForm({ pumpkin, plant, measurements }: PumpkinHistory): ReactElement {
   const database = useDatabase();
   const formatter = useFormatter();
+  const { confirmChanges, describeDeletion } = useWithdrawalWarnings();
   const form = useForm({
     initialValues: {
       label: pumpkin.label,
@@ -33,6 +35,7 @@ function EditPumpkinForm({ pumpkin, plant, measurements }: PumpkinHistory): Reac
     },
     schema: createPumpkinFormSchema(formatter, measurements[0]?.date ?? pumpkin.weighOffDate),
     async onSubmit({ changedFields, finish }) {
+      if (!(await confirmChanges(pumpkin, changedFields))) return;
       await updateRecord(database, 'pumpkin', pumpkin.id, changedFields);
       finish();
     },
@@ -40,7 +43,8 @@ function EditPumpkinForm({ pumpkin, plant, measurements }: PumpkinHistory): Reac
 
   async function deletePumpkin(): Promise<void> {
     const counts = await countPumpkinDependents(database, pumpkin.id);
-    const options = { name: pumpkin.label, confirmLabel: 'Delete pumpkin', counts, consequences: [] };
+    const consequences = [describeDeletion([pumpkin])];
+    const options = { name: pumpkin.label, confirmLabel: 'Delete pumpkin', counts, consequences };
     if (!(await requestCascadeConfirmation(options, formatter))) return;
     await deleteWithDependents(database, 'pumpkin', [pumpkin.id]);
     form.leaveScreen(() => openPlantOverGarden(plant.id));

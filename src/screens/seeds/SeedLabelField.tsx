@@ -4,11 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/forms/TextField';
+import { requestSearchedChoice } from '@/components/sheets/requestSearchedChoice';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
+import type { Option } from '@/components/ui/option';
+import type { Seed } from '@/lib/domain/records';
+import { searchSeeds } from '@/lib/domain/seeds';
+import { joinDetails } from '@/lib/format/text';
 import { useIsPro } from '@/stores/entitlementStore';
 
-import { requestSeed } from './requestSeed';
 import { SEED_LABEL_HINT } from './SeedForm';
 import { useSeeds } from './useSeeds';
 
@@ -24,6 +28,11 @@ interface SeedLabelFieldProps extends SeedLink {
   isNewPlant: boolean;
 }
 
+function toSeedOption(seed: Seed): Option<Seed> {
+  const quantityText = seed.quantity === 0 ? 'None left' : `${seed.quantity} on hand`;
+  return { value: seed, label: seed.label, description: joinDetails([quantityText, seed.source]) };
+}
+
 /** A plant's seed label, typed or picked from the inventory. Typing drops the link to the inventory. */
 export function SeedLabelField({ seedLabel, seedId, onChange, error, isNewPlant }: SeedLabelFieldProps): ReactElement {
   const isPro = useIsPro();
@@ -34,7 +43,10 @@ export function SeedLabelField({ seedLabel, seedId, onChange, error, isNewPlant 
   async function pickSeed(): Promise<void> {
     // The inventory's route shows the Pro offer or the way to add a first seed, whichever is missing.
     if (!isPro || seeds.length === 0) return router.navigate('/seeds');
-    const seed = await requestSeed(seeds);
+    const seed = await requestSearchedChoice('Your seeds', {
+      searchLabel: 'Search seeds',
+      searchOptions: (searchText) => searchSeeds(seeds, searchText).map(toSeedOption),
+    });
     if (seed) onChange({ seedLabel: seed.label, seedId: seed.id });
   }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bean from 'lucide-react-native/icons/bean';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,13 +14,13 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Hero } from '@/components/ui/Hero';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Seed } from '@/lib/domain/records';
 import { searchSeeds, sumSeedQuantities } from '@/lib/domain/seeds';
 import { pluralizeNoun } from '@/lib/format/text';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
-import { NoMatchingSeeds } from './NoMatchingSeeds';
 import { SeedRow } from './SeedRow';
 import { useSeeds } from './useSeeds';
 
@@ -52,7 +53,9 @@ export function SeedsScreen(): ReactElement {
 
   function renderEmptyList(): ReactElement {
     if (!query.data) return <QueryFallback query={query} skeleton="detail" />;
-    if (seeds.length > 0) return <NoMatchingSeeds />;
+    if (seeds.length > 0) {
+      return <Row icon={SearchX} title="No seed matches" subtitle="Try a weight, a grower, a source or a year." />;
+    }
     return (
       <EmptyState
         artwork={<IconArtwork icon={Bean} />}

@@ -5,20 +5,24 @@ import type { ReactElement } from 'react';
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { StatTile, TileRow } from '@/components/ui/Tiles';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { usePublishedEntries } from '@/hooks/usePublishedEntries';
+import { useToday } from '@/hooks/useToday';
+import { findPumpkinCompetition } from '@/lib/domain/competitions';
+import { findPublishedEntry } from '@/lib/domain/leaderboard';
 import { countDaysAfterPollination, getScaleWeightLb } from '@/lib/domain/pumpkinSummary';
 import type { Pumpkin } from '@/lib/domain/records';
 import { calculateWeighOffDifferencePercent, findLastEstimate } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
 import { joinDetails, pluralizeNoun } from '@/lib/format/text';
 import { getBestOtherScaleWeightLb, type PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
-import { goBack } from '@/navigation/goBack';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useCompetitions } from '@/screens/competitions/useCompetitions';
 
+import { LeaderboardButton, ResultRows } from './ResultActions';
 import { ResultCard } from './ResultCard';
 
 function useResultBadge({ id, resultType, actualWeightLb }: Pumpkin): string | null {
@@ -30,17 +34,22 @@ function useResultBadge({ id, resultType, actualWeightLb }: Pumpkin): string | n
 function WeighOffResult({ pumpkin, plant, measurements }: PumpkinHistory): ReactElement {
   const { formatDate, formatLength, formatWeight, lengthUnit, weightUnit } = useFormatter();
   const badge = useResultBadge(pumpkin);
+  const today = useToday();
+  const { data: competitions = [] } = useCompetitions();
+  const entry = findPublishedEntry(usePublishedEntries(), pumpkin);
   const weightLb = getScaleWeightLb(pumpkin);
   if (weightLb === null) return <Redirect href={`/pumpkins/${pumpkin.id}`} />;
 
   const { weighOffDate } = pumpkin;
+  const eventName =
+    entry?.competitionName ?? findPumpkinCompetition(competitions, pumpkin.id, weighOffDate ?? today)?.name;
   const lastEstimate = findLastEstimate(measurements, weighOffDate);
   const ageDays = weighOffDate === null ? null : countDaysAfterPollination(pumpkin, weighOffDate);
   return (
     <Screen>
       <ScreenHeader
         title="Weigh-off"
-        subtitle={joinDetails([plant.name, weighOffDate && formatDate(weighOffDate)])}
+        subtitle={joinDetails([eventName ?? plant.name, weighOffDate && formatDate(weighOffDate)])}
         exitButton="close"
       >
         <IconButton
@@ -49,7 +58,7 @@ function WeighOffResult({ pumpkin, plant, measurements }: PumpkinHistory): React
           onPress={() => router.navigate(`/pumpkins/${pumpkin.id}/weigh-off`)}
         />
       </ScreenHeader>
-      <ScrollBody footer={<Button label="Done" onPress={goBack} />}>
+      <ScrollBody footer={<LeaderboardButton pumpkin={pumpkin} entry={entry} />}>
         <ResultCard
           label={pumpkin.label}
           weightLb={weightLb}
@@ -63,6 +72,7 @@ function WeighOffResult({ pumpkin, plant, measurements }: PumpkinHistory): React
           {lastEstimate && <StatTile label="OTT" value={formatLength(lastEstimate.ottIn)} caption={lengthUnit} />}
           {ageDays !== null && <StatTile label="Age" value={String(ageDays)} caption={pluralizeNoun(ageDays, 'day')} />}
         </TileRow>
+        <ResultRows pumpkin={pumpkin} plant={plant} entry={entry} />
       </ScrollBody>
     </Screen>
   );

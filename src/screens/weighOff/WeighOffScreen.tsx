@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import * as z from 'zod';
 
 import { ChipField } from '@/components/forms/ChipField';
 import { DateField } from '@/components/forms/DateField';
@@ -13,11 +14,12 @@ import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
-import type { ResultType } from '@/lib/domain/records';
+import type { Pumpkin, ResultType } from '@/lib/domain/records';
 import { findLastEstimate } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
+import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
 
 import { createWeighOffFormSchema } from './weighOffForm';
 
@@ -32,29 +34,32 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
   const database = useDatabase();
   const formatter = useFormatter();
   const today = useToday();
+  const { confirmChanges, describeDeletion } = useWithdrawalWarnings();
+  // A competition opens this form with its date, and shows the result itself.
+  const competitionDate = z.iso.date().safeParse(useLocalSearchParams().competitionDate).data;
+  const defaultDate = competitionDate !== undefined && competitionDate < today ? competitionDate : today;
   const form = useForm({
     initialValues: {
       actualWeight: pumpkin.actualWeightLb === null ? '' : formatter.formatScaleWeight(pumpkin.actualWeightLb),
-      weighOffDate: pumpkin.weighOffDate ?? today,
+      weighOffDate: pumpkin.weighOffDate ?? defaultDate,
       resultType: pumpkin.resultType ?? 'official',
     },
     schema: createWeighOffFormSchema(formatter, measurements.at(-1)?.date),
     async onSubmit({ fields: { weighOffDate, resultType }, changedFields, finish }) {
       // The date and the result type open with defaults, so they are stored even when untouched.
-      await updateRecord(database, 'pumpkin', pumpkin.id, {
-        ...changedFields,
-        weighOffDate,
-        resultType,
-        status: 'weighed',
-      });
-      finish(() => router.dismissTo(`/pumpkins/${pumpkin.id}/result`));
+      const changes: Partial<Pumpkin> = { ...changedFields, weighOffDate, resultType, status: 'weighed' };
+      if (!(await confirmChanges(pumpkin, changes))) return;
+      await updateRecord(database, 'pumpkin', pumpkin.id, changes);
+      if (competitionDate === undefined) finish(() => router.dismissTo(`/pumpkins/${pumpkin.id}/result`));
+      else finish();
     },
   });
 
   async function deleteWeighOff(): Promise<void> {
+    const sentences = [`${pumpkin.label} goes back to picked, and keeps its measurements.`, describeDeletion([pumpkin])];
     const isConfirmed = await requestConfirmation({
       title: 'Delete this weigh-off?',
-      message: `${pumpkin.label} goes back to picked, and keeps its measurements.`,
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Delete weigh-off',
       cancelLabel: 'Keep it',
       isDestructive: true,

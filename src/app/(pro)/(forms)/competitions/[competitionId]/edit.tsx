@@ -1,0 +1,1 @@
+export { EditCompetitionScreen as default } from '@/screens/competitions/CompetitionFormScreen';

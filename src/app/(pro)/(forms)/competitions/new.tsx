@@ -1,0 +1,1 @@
+export { AddCompetitionScreen as default } from '@/screens/competitions/CompetitionFormScreen';

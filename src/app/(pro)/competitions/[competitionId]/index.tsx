@@ -1,0 +1,1 @@
+export { CompetitionDetailScreen as default } from '@/screens/competitions/CompetitionDetailScreen';

@@ -1,0 +1,15 @@
+import type { Formatter } from './formatter';
+
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+/** "1st", "12th" or "1,023rd". Hermes has no Intl.PluralRules. */
+export function formatRank(rank: number, { formatNumber }: Pick<Formatter, 'formatNumber'>): string {
+  const isTeen = Math.floor(rank / 10) % 10 === 1;
+  const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[rank % 10] ?? 'th');
+  return formatNumber(rank) + suffix;
+}
+
+/** "today", "tomorrow" or "in 52 days" */
+export function describeCountdown(dayCount: number, { formatCount }: Formatter): string {
+  return ['today', 'tomorrow'][dayCount] ?? `in ${formatCount(dayCount, 'day')}`;
+}

@@ -1,0 +1,67 @@
+import type { FormulaId } from '@common/weightFormula';
+import { desc, eq } from 'drizzle-orm';
+
+import { isInList } from '@/lib/db/batchSql';
+import type { Database } from '@/lib/db/database';
+import { competitions, plants, pumpkins } from '@/lib/db/recordTables';
+import { getResultSeasonYear } from '@/lib/domain/leaderboard';
+import { rankPumpkins, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
+import type { Competition, Timestamp } from '@/lib/domain/records';
+
+import { listSeasonPlants } from './plantRepository';
+import { getPumpkinHistory, listPumpkinSummaries, type PumpkinHistory } from './pumpkinRepository';
+import { getRecord } from './recordStorage';
+
+export interface CompetitionDetails {
+  competition: Competition;
+  entrants: PumpkinHistory[];
+}
+
+/** In date order. */
+export function listCompetitions({ orm }: Database): Promise<Competition[]> {
+  return orm.select().from(competitions).orderBy(competitions.date, competitions.createdAt).all();
+}
+
+export async function getCompetitionDetails(
+  database: Database,
+  competitionId: string,
+  formulaId: FormulaId,
+): Promise<CompetitionDetails | null> {
+  const competition = await getRecord(database, 'competition', competitionId);
+  if (!competition) return null;
+  const histories = await Promise.all(competition.pumpkinIds.map((id) => getPumpkinHistory(database, id, formulaId)));
+  return { competition, entrants: histories.filter((history) => history !== null) };
+}
+
+/** Returns the season's pumpkins that are not lost, and those of linkedIds, heaviest first. */
+export async function listCandidatePumpkins(
+  database: Database,
+  seasonYear: number,
+  linkedIds: string[],
+  formulaId: FormulaId,
+): Promise<PumpkinSummary[]> {
+  const seasonPlants = await listSeasonPlants(database, seasonYear, formulaId);
+  const unlinkedSummaries = seasonPlants
+    .flatMap((summary) => summary.pumpkins)
+    .filter(({ pumpkin }) => pumpkin.status !== 'lost' && !linkedIds.includes(pumpkin.id));
+  const linkedSummaries = await listPumpkinSummaries(database, isInList(pumpkins.id, linkedIds), formulaId);
+  // Sorting by age first keeps pumpkins of equal weight in place when linkedIds changes.
+  const summaries = [...unlinkedSummaries, ...linkedSummaries].sort((first, second) =>
+    first.pumpkin.createdAt.localeCompare(second.pumpkin.createdAt),
+  );
+  return rankPumpkins(summaries);
+}
+
+/** Returns the leaderboard season and the version of each weighed pumpkin, the most recently changed first. */
+export async function listWeighedPumpkinVersions({ orm }: Database): Promise<{ seasonYear: number; updatedAt: Timestamp }[]> {
+  const rows = await orm
+    .select({ weighOffDate: pumpkins.weighOffDate, updatedAt: pumpkins.updatedAt, seasonYear: plants.seasonYear })
+    .from(pumpkins)
+    .innerJoin(plants, eq(plants.id, pumpkins.plantId))
+    .where(eq(pumpkins.status, 'weighed'))
+    .orderBy(desc(pumpkins.updatedAt));
+  return rows.map(({ weighOffDate, updatedAt, seasonYear }) => ({
+    seasonYear: getResultSeasonYear({ weighOffDate }, { seasonYear }),
+    updatedAt,
+  }));
+}
