@@ -44,7 +44,11 @@ export function usePublishedEntries(): OwnLeaderboardEntry[] {
 }
 
 /** Call after publishing, or with a null `entry` after withdrawing. */
-export function recordEntryChange(queryClient: QueryClient, pumpkinId: string, entry: OwnLeaderboardEntry | null): void {
+export function recordEntryChange(
+  queryClient: QueryClient,
+  pumpkinId: string,
+  entry: OwnLeaderboardEntry | null,
+): void {
   cachePumpkinEntry(pumpkinId, entry);
   // Resetting also aborts a request from before the change, whose response would undo it in the cache.
   void queryClient.resetQueries({ queryKey: [LEADERBOARD_QUERY_SCOPE] });

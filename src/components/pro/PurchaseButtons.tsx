@@ -25,7 +25,11 @@ export function PurchaseButtons(): ReactElement {
             </Text>{' '}
             No subscription.
           </Text>
-          <Button label="Unlock for life" isPending={pendingAction === 'purchase'} onPress={() => runAction('purchase')} />
+          <Button
+            label="Unlock for life"
+            isPending={pendingAction === 'purchase'}
+            onPress={() => runAction('purchase')}
+          />
         </>
       )}
       <TextButton

@@ -28,7 +28,11 @@ async function verifyPurchase(api: ApiClient, billing: Billing, purchase: Purcha
 }
 
 /** Buys or restores Pro for the signed-in account. */
-export async function runPurchaseFlow(api: ApiClient, billing: Billing, action: PurchaseAction): Promise<PurchaseOutcome> {
+export async function runPurchaseFlow(
+  api: ApiClient,
+  billing: Billing,
+  action: PurchaseAction,
+): Promise<PurchaseOutcome> {
   try {
     // Asking the server first prevents a second charge on another platform, and a charge that cannot be verified.
     if (await refreshEntitlement(api)) return 'alreadyPro';

@@ -10,7 +10,11 @@ import { zLeaderboardPage, zOwnLeaderboardEntry } from './generated/zod.gen';
 
 export type LeaderboardQuery = GetLeaderboardData['query'];
 
-export function getLeaderboard(api: ApiClient, query: LeaderboardQuery, signal?: AbortSignal): Promise<LeaderboardPage> {
+export function getLeaderboard(
+  api: ApiClient,
+  query: LeaderboardQuery,
+  signal?: AbortSignal,
+): Promise<LeaderboardPage> {
   return api.sendRequest({ method: 'GET', path: '/leaderboard', query, signal, responseSchema: zLeaderboardPage });
 }
 

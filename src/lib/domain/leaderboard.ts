@@ -17,6 +17,7 @@ export function getResultSeasonYear(pumpkin: Pick<Pumpkin, 'weighOffDate'>, plan
 export function findPublishedEntry<Entry extends PublishedResult>(entries: Entry[], pumpkin: Pumpkin): Entry | null {
   const entry = entries.find(({ pumpkinId }) => pumpkinId === pumpkin.id);
   if (!entry) return null;
-  const isCurrent = entry.weightLb === getScaleWeightLb(pumpkin) && entry.resultType === (pumpkin.resultType ?? 'official');
+  const isCurrent =
+    entry.weightLb === getScaleWeightLb(pumpkin) && entry.resultType === (pumpkin.resultType ?? 'official');
   return isCurrent ? entry : null;
 }

@@ -53,7 +53,9 @@ export async function listCandidatePumpkins(
 }
 
 /** Returns the leaderboard season and the version of each weighed pumpkin, the most recently changed first. */
-export async function listWeighedPumpkinVersions({ orm }: Database): Promise<{ seasonYear: number; updatedAt: Timestamp }[]> {
+export async function listWeighedPumpkinVersions({
+  orm,
+}: Database): Promise<{ seasonYear: number; updatedAt: Timestamp }[]> {
   const rows = await orm
     .select({ weighOffDate: pumpkins.weighOffDate, updatedAt: pumpkins.updatedAt, seasonYear: plants.seasonYear })
     .from(pumpkins)

@@ -63,7 +63,10 @@ interface EntrantCardProps {
   entrant: PumpkinHistory;
 }
 
-export function EntrantCard({ competition, entrant: { pumpkin, plant, measurements } }: EntrantCardProps): ReactElement {
+export function EntrantCard({
+  competition,
+  entrant: { pumpkin, plant, measurements },
+}: EntrantCardProps): ReactElement {
   const formatter = useFormatter();
   const { formatWeight, formatWeighOffDifference, weightUnit } = formatter;
   const summary = summarizePumpkin(pumpkin, measurements);
@@ -106,5 +109,11 @@ const styles = StyleSheet.create({
   card: { gap: 12, marginBottom: 12 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   figures: { flex: 1, gap: 2 },
-  publishedLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  publishedLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
 });

@@ -19,7 +19,12 @@ interface PumpkinChecklistProps extends FieldBinding<string[]> {
   seasonYear: number;
 }
 
-export function PumpkinChecklist({ value: linkedIds, onChange, error, seasonYear }: PumpkinChecklistProps): ReactElement {
+export function PumpkinChecklist({
+  value: linkedIds,
+  onChange,
+  error,
+  seasonYear,
+}: PumpkinChecklistProps): ReactElement {
   const formatter = useFormatter();
   const plants = usePlants();
   const formulaId = useSettingsStore((settings) => settings.formulaId);

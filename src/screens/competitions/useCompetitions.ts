@@ -5,6 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import { countDaysBetween } from '@/lib/domain/dates';
 import type { Competition } from '@/lib/domain/records';
 import { listCompetitions } from '@/lib/repositories/competitionRepository';
+import { findNextWeighOff } from '@/lib/repositories/plannedWeighOffs';
 
 export interface UpcomingWeighOff {
   competition: Competition;
@@ -19,6 +20,6 @@ export function useCompetitions(): UseQueryResult<Competition[]> {
 
 export function useNextWeighOff(): UpcomingWeighOff | null {
   const today = useToday();
-  const competition = useCompetitions().data?.find(({ date }) => date >= today);
+  const { data: competition } = useLocalQuery(['nextWeighOff', today], (database) => findNextWeighOff(database, today));
   return competition ? { competition, dayCount: countDaysBetween(today, competition.date) } : null;
 }

@@ -22,7 +22,8 @@ function toOption(eventName: string): Option<string> {
 /** The season's largest events as chips, and a search for the others. */
 export function EventFilter({ season, event, onChange }: EventFilterProps): ReactElement | null {
   // Any page of the season lists its events, so the chips stay while another event loads.
-  const eventNames = useLeaderboardStore(({ pages }) => pages.find((page) => page.season === season))?.page.eventNames ?? [];
+  const eventNames =
+    useLeaderboardStore(({ pages }) => pages.find((page) => page.season === season))?.page.eventNames ?? [];
   if (eventNames.length === 0 && event === undefined) return null;
 
   const largestEvents = eventNames.slice(0, MAX_EVENT_CHIP_COUNT);

@@ -72,7 +72,13 @@ export function LeaderboardScreen(): ReactElement {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     header: { gap: 12, marginBottom: 8 },
-    heroSkeleton: { width: '55%', height: 134, borderRadius: RADII.tile, backgroundColor: colors.pageControl, opacity: 0.6 },
+    heroSkeleton: {
+      width: '55%',
+      height: 134,
+      borderRadius: RADII.tile,
+      backgroundColor: colors.pageControl,
+      opacity: 0.6,
+    },
     pinnedEntry: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
   }),
 );

@@ -59,8 +59,16 @@ export function NextPageFooter({ nextPageState, loadNextPage }: Leaderboard): Re
   if (nextPageState === 'none') return null;
   return (
     <View style={styles.footer}>
-      {nextPageState === 'failed' && <Notice tone="error" message="More results did not load. Check your connection." />}
-      <Button label="Show more" variant="secondary" isCompact isPending={nextPageState === 'loading'} onPress={loadNextPage} />
+      {nextPageState === 'failed' && (
+        <Notice tone="error" message="More results did not load. Check your connection." />
+      )}
+      <Button
+        label="Show more"
+        variant="secondary"
+        isCompact
+        isPending={nextPageState === 'loading'}
+        onPress={loadNextPage}
+      />
     </View>
   );
 }

@@ -32,7 +32,11 @@ export function PublicDetailsCard({ pumpkin, weightLb, seasonYear }: PublicDetai
           <Text variant="section">{pumpkin.label}</Text>
           <Quantity variant="headline" value={formatScaleWeight(weightLb)} unit={weightUnit} />
           <Text variant="caption" color="secondaryText">
-            {joinDetails([RESULT_TYPE_LABELS[resultType], resultType !== 'official' && 'not ranked', String(seasonYear)])}
+            {joinDetails([
+              RESULT_TYPE_LABELS[resultType],
+              resultType !== 'official' && 'not ranked',
+              String(seasonYear),
+            ])}
           </Text>
         </View>
         <PumpkinArtwork width={104} />

@@ -67,11 +67,7 @@ function PublishForm({ eventName, ...details }: PublicDetails & { eventName: str
   });
 
   return (
-    <FormScreen
-      title={TITLE}
-      form={{ ...form, errorSummary: form.errorSummary ?? failureMessage }}
-      saveLabel="Publish"
-    >
+    <FormScreen title={TITLE} form={{ ...form, errorSummary: form.errorSummary ?? failureMessage }} saveLabel="Publish">
       <PublicDetailsCard {...details} />
       <TextField
         label="Display name"

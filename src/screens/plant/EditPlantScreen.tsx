@@ -40,7 +40,10 @@ function EditPlantForm({ plant }: { plant: Plant }): ReactElement {
   async function deletePlant(): Promise<void> {
     const counts = await countPlantDependents(database, plant.id);
     const pumpkins = (await listRecords(database, 'pumpkin')).filter(({ plantId }) => plantId === plant.id);
-    const consequences = [describeDeletion(pumpkins), 'Its tasks, journal entries and expenses stay, for the whole patch.'];
+    const consequences = [
+      describeDeletion(pumpkins),
+      'Its tasks, journal entries and expenses stay, for the whole patch.',
+    ];
     const options = { name: plant.name, confirmLabel: 'Delete plant', counts, consequences };
     if (!(await requestCascadeConfirmation(options, formatter))) return;
     await deleteWithDependents(database, 'plant', [plant.id]);

@@ -57,7 +57,8 @@ export function ProTiles(): ReactElement {
 
   const expensesCaption =
     totals.length > 0 ? `${joinWithAnd(totals.map(formatMoney))} in ${seasonYear}` : 'What the patch costs';
-  const seedsCaption = seeds.length > 0 ? `${formatter.formatNumber(sumSeedQuantities(seeds))} on hand` : 'Your seed box';
+  const seedsCaption =
+    seeds.length > 0 ? `${formatter.formatNumber(sumSeedQuantities(seeds))} on hand` : 'Your seed box';
   const competitionsCaption = nextWeighOff
     ? `Next ${describeCountdown(nextWeighOff.dayCount, formatter)}`
     : 'Plan a weigh-off';

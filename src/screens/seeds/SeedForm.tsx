@@ -58,7 +58,13 @@ export function SeedForm({ seed, isNew = false }: SeedFormProps): ReactElement {
         autoFocus={seed.label === ''}
         {...form.bindField('label')}
       />
-      <TextField label="Quantity" unit="on hand" inputMode="numeric" selectTextOnFocus {...form.bindField('quantity')} />
+      <TextField
+        label="Quantity"
+        unit="on hand"
+        inputMode="numeric"
+        selectTextOnFocus
+        {...form.bindField('quantity')}
+      />
       <TextField label="Source" placeholder="Club auction, or a swap" {...form.bindField('source')} />
       <TextField label="Year" placeholder="When its pumpkin grew" inputMode="numeric" {...form.bindField('year')} />
       <TextField label="Notes" placeholder="The cross, and what it has grown" multiline {...form.bindField('notes')} />

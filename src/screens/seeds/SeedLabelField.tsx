@@ -68,7 +68,10 @@ export function SeedLabelField({ seedLabel, seedId, onChange, error, isNewPlant 
         onChange={(text) => onChange({ seedLabel: text, seedId: null })}
       />
       {linkedSeed?.quantity === 0 && seedId !== initialSeedId && (
-        <Notice tone="warning" message="You have none of this seed on hand. You can still link it; the count stays at 0." />
+        <Notice
+          tone="warning"
+          message="You have none of this seed on hand. You can still link it; the count stays at 0."
+        />
       )}
       <Chip label="Pick from inventory" icon={Bean} onPress={pickSeed} style={styles.chip} />
     </View>

@@ -55,6 +55,7 @@ function openLeaderboard(seasonYear: number): void {
 }
 
 export function LeaderboardButton({ pumpkin, entry }: ResultProps): ReactElement {
-  if (entry) return <Button label="See it on the leaderboard" icon={Medal} onPress={() => openLeaderboard(entry.seasonYear)} />;
+  if (entry)
+    return <Button label="See it on the leaderboard" icon={Medal} onPress={() => openLeaderboard(entry.seasonYear)} />;
   return <Button label="Publish to leaderboard" onPress={() => router.navigate(`/pumpkins/${pumpkin.id}/publish`)} />;
 }

@@ -56,7 +56,10 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
   });
 
   async function deleteWeighOff(): Promise<void> {
-    const sentences = [`${pumpkin.label} goes back to picked, and keeps its measurements.`, describeDeletion([pumpkin])];
+    const sentences = [
+      `${pumpkin.label} goes back to picked, and keeps its measurements.`,
+      describeDeletion([pumpkin]),
+    ];
     const isConfirmed = await requestConfirmation({
       title: 'Delete this weigh-off?',
       message: sentences.filter(Boolean).join(' '),
