@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { StoreApi } from 'zustand';
 
 import { useEntitlementStore } from '@/stores/entitlementStore';
+import { useLeaderboardStore } from '@/stores/leaderboardStore';
 import { useSeasonStore } from '@/stores/seasonStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
@@ -16,6 +17,7 @@ function resetStore<State>(store: StoreApi<State>): void {
 /** Stores are module state, which would otherwise pass from one test to the next. */
 export async function resetStores(): Promise<void> {
   resetStore(useEntitlementStore);
+  resetStore(useLeaderboardStore);
   resetStore(useSeasonStore);
   resetStore(useSessionStore);
   resetStore(useSettingsStore);

@@ -13,14 +13,16 @@ interface LeaderHeroProps {
   groupName: string;
   /** Replaces the leader's age. */
   secondFact?: HeroFact | null;
+  /** Shown until a pumpkin has a weight. */
+  fallback?: ReactElement | null;
 }
 
-/** The weight of the heaviest pumpkin that is not lost, or nothing before any has a weight. */
-export function LeaderHero({ pumpkins, groupName, secondFact }: LeaderHeroProps): ReactElement | null {
+/** The weight of the heaviest pumpkin that is not lost. */
+export function LeaderHero({ pumpkins, groupName, secondFact, fallback = null }: LeaderHeroProps): ReactElement | null {
   const formatter = useFormatter();
   const today = useToday();
   const [leader] = rankPumpkins(pumpkins);
-  if (!leader || leader.weightLb === null || leader.pumpkin.status === 'lost') return null;
+  if (!leader || leader.weightLb === null || leader.pumpkin.status === 'lost') return fallback;
 
   const { pumpkin, weightLb, dailyGainLb } = leader;
   const ageDays = calculateAgeDays(leader, today);

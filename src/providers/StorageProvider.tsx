@@ -11,6 +11,7 @@ import type { DatabaseConnection } from '@/lib/db/database';
 import { NewerSchemaError } from '@/lib/db/migrateDatabase';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { useEntitlementStore } from '@/stores/entitlementStore';
+import { useLeaderboardStore } from '@/stores/leaderboardStore';
 import { restoreSession } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { FONT_FILES } from '@/theme/typography';
@@ -32,6 +33,7 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactEle
     await Promise.all([
       useSettingsStore.persist.rehydrate(),
       useEntitlementStore.persist.rehydrate(),
+      useLeaderboardStore.persist.rehydrate(),
       restoreSession(services.api),
     ]);
     const database = await openDatabase(services.sqlDriver);

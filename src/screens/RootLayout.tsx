@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useProRefresh } from '@/hooks/useProRefresh';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
 import { useReminders } from './calendar/useReminders';
@@ -9,6 +10,7 @@ import { usePhotoFileCleanup } from './photos/usePhotoFileCleanup';
 /** A component of its own, so that the state of these hooks does not render the navigator. */
 function BackgroundWork(): null {
   useReminders();
+  useProRefresh();
   usePhotoFileCleanup();
   usePendingPhotoRecovery();
   return null;

@@ -18,6 +18,7 @@ import { useSyncRefreshControl } from '@/hooks/useSyncRefreshControl';
 import type { PlantSummary } from '@/lib/domain/pumpkinSummary';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { NextTaskCard } from '@/screens/calendar/NextTaskCard';
+import { NextWeighOffCard, useWeighOffFact } from '@/screens/competitions/NextWeighOff';
 
 import { PlantCard } from './PlantCard';
 
@@ -41,7 +42,12 @@ function EmptyGarden(): ReactElement {
 function GardenOverview({ plants }: { plants: PlantSummary[] }): ReactElement {
   return (
     <View style={styles.spaced}>
-      <LeaderHero pumpkins={plants.flatMap(({ pumpkins }) => pumpkins)} groupName="the patch" />
+      <LeaderHero
+        pumpkins={plants.flatMap(({ pumpkins }) => pumpkins)}
+        groupName="the patch"
+        secondFact={useWeighOffFact()}
+        fallback={<NextWeighOffCard />}
+      />
       <NextTaskCard />
     </View>
   );
