@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import * as z from 'zod';
+
+import { FormScreen } from '@/components/forms/FormScreen';
+import { Text } from '@/components/ui/Text';
+import type { TextInputHandle } from '@/components/ui/TextInput';
+import { useServices } from '@/hooks/useServices';
+import { useStartSession } from '@/hooks/useStartSession';
+import { signUp } from '@/lib/api/accountApi';
+
+import { EmailField, NewPasswordField } from './CredentialFields';
+import { emailSchema, newPasswordSchema } from './credentialSchemas';
+import { RecoveryCodeFlow, type RecoveryCodeFormProps } from './RecoveryCodeFlow';
+import { useAccountForm } from './useAccountForm';
+
+const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+function CreateAccountForm({ onRecoveryCode }: RecoveryCodeFormProps): ReactElement {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { api } = useServices();
+  const startSession = useStartSession();
+  const passwordInput = useRef<TextInputHandle>(null);
+  const form = useAccountForm({
+    initialValues: { email, password: '' },
+    schema: signUpSchema,
+    fieldNamesByErrorCode: { email_taken: 'email' },
+    async onSubmit({ fields }) {
+      const response = await signUp(api, fields);
+      await startSession(response, fields.email);
+      onRecoveryCode(response.recoveryCode);
+    },
+  });
+
+  return (
+    <FormScreen title="Create account" form={form} saveLabel="Create account">
+      <Text variant="headline">Never lose a season.</Text>
+      <Text color="secondaryText">
+        An account backs up your garden and its photos, and brings them to any phone you sign in on.
+      </Text>
+      <EmailField
+        hint="Only for signing in. Other growers never see it."
+        autoFocus
+        {...form.bindField('email')}
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <NewPasswordField
+        label="Password"
+        ref={passwordInput}
+        {...form.bindField('password')}
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}
+
+export function CreateAccountScreen(): ReactElement {
+  return <RecoveryCodeFlow Form={CreateAccountForm} />;
+}

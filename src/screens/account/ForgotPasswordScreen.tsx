@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import * as z from 'zod';
+
+import { FormScreen } from '@/components/forms/FormScreen';
+import { TextField } from '@/components/forms/TextField';
+import { Text } from '@/components/ui/Text';
+import type { TextInputHandle } from '@/components/ui/TextInput';
+import { useServices } from '@/hooks/useServices';
+import { useStartSession } from '@/hooks/useStartSession';
+import { resetPassword } from '@/lib/api/accountApi';
+
+import { EmailField, NewPasswordField } from './CredentialFields';
+import { emailSchema, newPasswordSchema } from './credentialSchemas';
+import { RecoveryCodeFlow, type RecoveryCodeFormProps } from './RecoveryCodeFlow';
+import { useAccountForm } from './useAccountForm';
+
+const resetSchema = z.object({
+  email: emailSchema,
+  recoveryCode: z.string().trim().min(1, 'Enter your recovery code.'),
+  newPassword: newPasswordSchema,
+});
+
+function ForgotPasswordForm({ onRecoveryCode }: RecoveryCodeFormProps): ReactElement {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { api } = useServices();
+  const startSession = useStartSession();
+  const codeInput = useRef<TextInputHandle>(null);
+  const passwordInput = useRef<TextInputHandle>(null);
+  const form = useAccountForm({
+    initialValues: { email, recoveryCode: '', newPassword: '' },
+    schema: resetSchema,
+    fieldNamesByErrorCode: { invalid_recovery_code: 'recoveryCode' },
+    async onSubmit({ fields }) {
+      const response = await resetPassword(api, fields);
+      await startSession(response, fields.email);
+      onRecoveryCode(response.recoveryCode);
+    },
+  });
+
+  return (
+    <FormScreen title="Forgot password" form={form} saveLabel="Reset password">
+      <Text color="secondaryText">
+        Choose a new password with the recovery code you saved. Your other phones will be signed out.
+      </Text>
+      <EmailField {...form.bindField('email')} onSubmitEditing={() => codeInput.current?.focus()} />
+      <TextField
+        label="Recovery code"
+        hint="20 letters and digits. The dashes are optional."
+        ref={codeInput}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        {...form.bindField('recoveryCode')}
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <NewPasswordField
+        label="New password"
+        ref={passwordInput}
+        {...form.bindField('newPassword')}
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}
+
+export function ForgotPasswordScreen(): ReactElement {
+  return <RecoveryCodeFlow Form={ForgotPasswordForm} />;
+}

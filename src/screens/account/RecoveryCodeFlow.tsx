@@ -1,0 +1,84 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShareIcon from 'lucide-react-native/icons/share';
+import { useRef, useState, type ReactElement } from 'react';
+import { Share, StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { goBack } from '@/navigation/goBack';
+
+export interface RecoveryCodeFormProps {
+  onRecoveryCode: (recoveryCode: string) => void;
+}
+
+function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElement {
+  const navigation = useNavigation();
+  const isCodeSaved = useRef(false);
+  const sharing = useAsyncAction(
+    () => Share.share({ message: recoveryCode }, { subject: 'Overtop recovery code' }),
+    'Could not share the code. Write it down instead.',
+  );
+
+  usePreventRemove(true, async ({ data }) => {
+    isCodeSaved.current ||= await requestConfirmation({
+      title: 'Have you saved the code?',
+      message: 'It is not shown again.',
+      confirmLabel: 'Yes, it is saved',
+      cancelLabel: 'Not yet',
+    });
+    if (isCodeSaved.current) navigation.dispatch(data.action);
+  });
+
+  function confirmCodeSaved(): void {
+    if (isCodeSaved.current) return;
+    isCodeSaved.current = true;
+    goBack();
+  }
+
+  return (
+    <Screen>
+      <ScrollBody
+        footer={
+          <>
+            <Button label="Copy or save" icon={ShareIcon} variant="secondary" onPress={sharing.run} />
+            <Button label="I have saved it" onPress={confirmCodeSaved} />
+          </>
+        }
+      >
+        <EmptyState
+          artwork={<IconCircle icon={KeyRound} />}
+          title="Your recovery code"
+          message="If you forget your password, this code is the only way back in. Keep it away from this phone, such as with your seeds."
+        >
+          <Card style={styles.codeCard}>
+            <Text selectable variant="section" color="accentText" isEmphasized align="center">
+              {recoveryCode}
+            </Text>
+          </Card>
+          <Notice message="Shown only once. Any earlier code no longer works." />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** A form, and then the recovery code that it obtained. The code stays out of the URL and of storage. */
+export function RecoveryCodeFlow({ Form }: { Form: (props: RecoveryCodeFormProps) => ReactElement }): ReactElement {
+  const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
+  if (recoveryCode === null) return <Form onRecoveryCode={setRecoveryCode} />;
+  return <RecoveryCodeView recoveryCode={recoveryCode} />;
+}
+
+const styles = StyleSheet.create({
+  codeCard: { paddingVertical: 28, marginBottom: 4 },
+});
