@@ -10,7 +10,8 @@ const records = { plant: [plant], pumpkin: [pumpkin] };
 const measureUrl = `/pumpkins/${pumpkin.id}/measure`;
 
 test('acceptance 1: a first plant, pumpkin and measurement show OTT 340 and 916 lb', async ({ device, page }) => {
-  await device.launchApp();
+  await device.launchApp('/', { isFreshInstall: true });
+  await device.pressControl('Start without an account');
 
   await device.pressControl('Add plant');
   await device.enterText('Name', 'Vine A');
@@ -27,7 +28,8 @@ test('acceptance 1: a first plant, pumpkin and measurement show OTT 340 and 916 
 });
 
 test('acceptance 2: a fresh Garden shows "No plants yet" and Add plant', async ({ device, page }) => {
-  await device.launchApp();
+  await device.launchApp('/', { isFreshInstall: true });
+  await device.pressControl('Start without an account');
 
   await expect(page.getByRole('heading', { name: 'No plants yet' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add plant' })).toBeVisible();

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { AccountSection } from '@/screens/account/AccountSection';
+import { BackupCard } from '@/screens/account/BackupCard';
 import { NotificationsSection } from '@/screens/calendar/NotificationsSection';
 
 import { AppearanceSection } from './AppearanceSection';
@@ -15,11 +17,13 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Settings" />
       <ScrollBody>
+        <BackupCard />
         <UnitsSection />
         <GrowingSection />
         <NotificationsSection />
         <AppearanceSection />
         <TransferSection />
+        <AccountSection />
       </ScrollBody>
     </Screen>
   );
