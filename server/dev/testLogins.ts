@@ -3,7 +3,7 @@ import { findAccountByEmail, insertGuestAccount } from '../src/features/auth/que
 import { signUp } from '../src/features/auth/signIn';
 import { savePurchase } from '../src/features/entitlement/purchases';
 import { storePhoto } from '../src/features/photos/storage';
-import { syncAccount } from '../src/features/sync/syncAccount';
+import { upsertRecords } from '../src/features/sync/queries';
 import { buildDemoGarden } from './demoGarden/demoGarden';
 import { DEMO_PHOTOS } from './demoGarden/journal';
 import { renderPatchScene } from './demoGarden/patchScene';
@@ -25,7 +25,7 @@ const TEST_LOGINS: TestLogin[] = [
 async function seedTestLogin(dependencies: AppDependencies, { email, displayName, isPro }: TestLogin): Promise<void> {
   const { database } = dependencies;
   const accountId = await insertGuestAccount(database);
-  await syncAccount(dependencies, accountId, { since: null, changes: buildDemoGarden(new Date(), displayName) });
+  await upsertRecords(database, accountId, buildDemoGarden(new Date(), displayName));
   for (const photo of DEMO_PHOTOS) {
     await storePhoto(dependencies, accountId, photo.id, await renderPatchScene(photo.scene));
   }

@@ -1,11 +1,12 @@
 import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
+import type { AuthenticatedSession } from '../features/auth/sessions';
 import { ApiError, formatValidationError } from './errors';
 
 export interface AppEnv {
   Bindings: HttpBindings;
   /** Set by `requireAccount`. */
-  Variables: { accountId: string; sessionId: string };
+  Variables: AuthenticatedSession;
 }
 
 export type Router = OpenAPIHono<AppEnv>;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../../database/connection';
+import type { SyncCursor } from '../sync/cursor';
 import { createUnauthorizedError } from './errors';
 import { lockAccount } from './queries';
 import type { AuthTokens } from './schemas';
 import { generateToken, hashToken } from './secrets';
-import { tokenPairs } from './tables';
+import { accounts, tokenPairs } from './tables';
 
 const ACCESS_TOKEN_LIFETIME = sql`interval '15 minutes'`;
 
@@ -36,14 +37,23 @@ export function createSession(executor: QueryExecutor, accountId: string): Promi
   return issueTokens(executor, { accountId, sessionId: randomUUID() }, null);
 }
 
-export type FindSession = (accessToken: string) => Promise<Session | undefined>;
+export interface AuthenticatedSession extends Session {
+  /** The cursor after the account's latest write. Reading it with the session saves every sync a round trip. */
+  headCursor: SyncCursor;
+}
+
+export type FindSession = (accessToken: string) => Promise<AuthenticatedSession | undefined>;
 
 /** The lookup runs on every request, so its statement is prepared once. */
 export function prepareSessionLookup(database: Database): FindSession {
   const isUnexpired = gt(tokenPairs.issuedAt, sql`now() - ${ACCESS_TOKEN_LIFETIME}`);
   const statement = database
-    .select(SESSION_COLUMNS)
+    .select({
+      ...SESSION_COLUMNS,
+      headCursor: { epoch: accounts.syncEpoch, sequenceNumber: accounts.lastSequenceNumber },
+    })
     .from(tokenPairs)
+    .innerJoin(accounts, eq(accounts.id, tokenPairs.accountId))
     .where(and(eq(tokenPairs.accessTokenHash, sql.placeholder('accessTokenHash')), isUnexpired))
     .prepare('find_session');
 

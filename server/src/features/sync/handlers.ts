@@ -18,7 +18,8 @@ export function createSyncRouter(dependencies: StorageDependencies): Router {
       const message = `changes.length must be at most ${MAX_BATCH_SIZE}, got ${request.changes.length}.`;
       throw new ApiError(413, 'too_many_changes', message);
     }
-    return context.json(await syncAccount(dependencies, context.var.accountId, request), 200);
+    const { accountId, headCursor } = context.var;
+    return context.json(await syncAccount(dependencies, accountId, headCursor, request), 200);
   });
 
   return router;

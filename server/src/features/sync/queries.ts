@@ -2,7 +2,6 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
 import { createUnauthorizedError } from '../auth/errors';
 import { accounts } from '../auth/tables';
-import type { SyncCursor } from './cursor';
 import type { SyncRecord } from './recordSchemas';
 import { MAX_BATCH_SIZE } from './routes';
 import { syncRecords } from './tables';
@@ -35,16 +34,6 @@ function buildReservation(accountId: string, count: number): SQL {
   return sql`
     UPDATE accounts SET last_sequence_number = last_sequence_number + ${count} WHERE id = ${accountId}
     RETURNING last_sequence_number - ${count} AS base`;
-}
-
-/** Returns the cursor after the account's latest write. */
-export async function getHeadCursor(executor: QueryExecutor, accountId: string): Promise<SyncCursor> {
-  const [head] = await executor
-    .select({ epoch: accounts.syncEpoch, sequenceNumber: accounts.lastSequenceNumber })
-    .from(accounts)
-    .where(eq(accounts.id, accountId));
-  if (!head) throw createUnauthorizedError();
-  return head;
 }
 
 /** Reserves sequence numbers and stores `records` in one statement, which is atomic without a transaction. */

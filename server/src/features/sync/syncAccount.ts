@@ -2,7 +2,7 @@ import { ApiError } from '../../http/errors';
 import type { StorageDependencies } from '../../storageDependencies';
 import { formatCursor, parseCursor, type SyncCursor } from './cursor';
 import { hasDependentData, updateDependentData } from './dependentData';
-import { getHeadCursor, listRecordsById, readPage, upsertRecords, type Page, type WriteResult } from './queries';
+import { listRecordsById, readPage, upsertRecords, type Page, type WriteResult } from './queries';
 import { enforceRecordLimit } from './recordLimit';
 import type { SyncRecord } from './recordSchemas';
 import type { SyncRequest, SyncResponse } from './routes';
@@ -38,14 +38,14 @@ function storeRecords(
   });
 }
 
-/** Stores the pushed changes and returns the next page of the account's records. */
+/** Stores the pushed changes and returns the next page. `head` is the account's position when the request began. */
 export async function syncAccount(
   dependencies: StorageDependencies,
   accountId: string,
+  head: SyncCursor,
   { since, changes }: SyncRequest,
 ): Promise<SyncResponse> {
   const { database } = dependencies;
-  const head = await getHeadCursor(database, accountId);
   const startSequenceNumber = getStartSequenceNumber(since, head);
 
   const serverTime = new Date();
