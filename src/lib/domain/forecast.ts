@@ -1,0 +1,88 @@
+import type { WeightRange } from './estimate';
+
+/** Earlier forecasts miss by 15 to 50%. */
+export const MIN_FORECAST_DAY = 30;
+
+/** The recent gain comes from this many days, and from one older sample if they span under MIN_TREND_DAY_COUNT. */
+const TREND_DAY_COUNT = 10;
+const MIN_TREND_DAY_COUNT = 5;
+/** The squared ratio of tape error (about 12 lb) to the spread of final weights at one current weight (about 400 lb). */
+const RIDGE_PENALTY = 0.03 ** 2;
+
+const MARGIN_PER_GAIN = 0.25;
+/** A share of the current weight, which widens like a random walk: with the square root of the days ahead. */
+const MARGIN_PER_ROOT_DAY = 0.015;
+
+export interface GrowthSample {
+  daysAfterPollination: number;
+  weightLb: number;
+}
+
+export interface Forecast extends WeightRange {
+  weightLb: number;
+}
+
+/** A Gompertz curve. Late in the season its daily gain falls by a factor of e every decayDayCount days. */
+export interface GrowthCurve {
+  peakGainDay: number;
+  decayDayCount: number;
+}
+
+export const TYPICAL_CURVE: GrowthCurve = { peakGainDay: 33, decayDayCount: 17 };
+
+/** Returns the share of its final weight that a pumpkin on `curve` has on `day`. */
+function calculateMaturity(day: number, curve: GrowthCurve): number {
+  return Math.exp(-Math.exp((curve.peakGainDay - day) / curve.decayDayCount));
+}
+
+function selectRecentSamples(sortedSamples: GrowthSample[], latestDay: number): GrowthSample[] {
+  const olderSample = sortedSamples
+    .filter((sample) => sample.daysAfterPollination <= latestDay - MIN_TREND_DAY_COUNT)
+    .at(-1);
+  const startDay = Math.min(latestDay - TREND_DAY_COUNT, olderSample?.daysAfterPollination ?? latestDay);
+  return sortedSamples.filter((sample) => sample.daysAfterPollination >= startDay);
+}
+
+/**
+ * Returns the slope of weight against maturity, by ridge regression towards priorSlopeLb. The prior prevails where
+ * `samples` are too few or too close together to tell growth from tape error.
+ */
+function fitSlopeLb(samples: GrowthSample[], priorSlopeLb: number, curve: GrowthCurve): number {
+  const points = samples.map(({ daysAfterPollination, weightLb }) => ({
+    maturity: calculateMaturity(daysAfterPollination, curve),
+    weightLb,
+  }));
+  const meanMaturity = points.reduce((sum, { maturity }) => sum + maturity, 0) / points.length;
+
+  let sumOfProducts = RIDGE_PENALTY * priorSlopeLb;
+  let sumOfSquares = RIDGE_PENALTY;
+  for (const { maturity, weightLb } of points) {
+    sumOfProducts += (maturity - meanMaturity) * weightLb;
+    sumOfSquares += (maturity - meanMaturity) ** 2;
+  }
+  return sumOfProducts / sumOfSquares;
+}
+
+/**
+ * Continues a pumpkin's recent gain with the slowdown of `curve`. `samples` may be in any order. Returns null unless the
+ * latest is from MIN_FORECAST_DAY or later. No result is below the latest weight, even for a target before it.
+ */
+export function forecastWeight(
+  samples: GrowthSample[],
+  targetDaysAfterPollination: number,
+  curve = TYPICAL_CURVE,
+): Forecast | null {
+  const sortedSamples = [...samples].sort((first, second) => first.daysAfterPollination - second.daysAfterPollination);
+  const latestSample = sortedSamples.at(-1);
+  if (!latestSample || latestSample.daysAfterPollination < MIN_FORECAST_DAY) return null;
+
+  const { daysAfterPollination: latestDay, weightLb: latestWeightLb } = latestSample;
+  const targetDay = Math.max(latestDay, targetDaysAfterPollination);
+  const latestMaturity = calculateMaturity(latestDay, curve);
+  const slopeLb = fitSlopeLb(selectRecentSamples(sortedSamples, latestDay), latestWeightLb / latestMaturity, curve);
+  const gainLb = Math.max(0, slopeLb) * (calculateMaturity(targetDay, curve) - latestMaturity);
+  const marginLb = MARGIN_PER_GAIN * gainLb + MARGIN_PER_ROOT_DAY * latestWeightLb * Math.sqrt(targetDay - latestDay);
+
+  const weightLb = latestWeightLb + gainLb;
+  return { weightLb, lowerBoundLb: Math.max(latestWeightLb, weightLb - marginLb), upperBoundLb: weightLb + marginLb };
+}
