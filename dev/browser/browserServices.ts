@@ -5,6 +5,7 @@ import { createFakeNotifications } from '@dev/fakes/fakeNotifications';
 import { createBrowserFilePicker } from './browserFilePicker';
 import { createBrowserPhotoStorage } from './browserPhotoStorage';
 import { createBrowserSharing } from './browserSharing';
+import { createBrowserViewCapture } from './browserViewCapture';
 
 /** Replacements for the services that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
@@ -15,5 +16,6 @@ export function createBrowserServices(): Partial<Services> {
     photoPicker: createPhotoPicker(photoStorage),
     filePicker: createBrowserFilePicker(),
     sharing: createBrowserSharing(),
+    viewCapture: createBrowserViewCapture(),
   };
 }

@@ -8,6 +8,7 @@ import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
 import { createFakeServer, type FakeServer } from '@dev/fakes/fakeServer';
 import { createFakeSharing } from '@dev/fakes/fakeSharing';
+import { createFakeViewCapture } from '@dev/fakes/fakeViewCapture';
 
 import { createMemoryDriver } from './testDatabase';
 
@@ -22,6 +23,7 @@ export async function createTestServices(server: FakeServer = createFakeServer()
     photoPicker: createFakePhotoPicker(),
     filePicker: createFakeFilePicker(),
     sharing: createFakeSharing(),
+    viewCapture: createFakeViewCapture(),
     billing: createFakeBilling(),
   };
 }

@@ -12,6 +12,7 @@ import { createPhotoStorage } from './photoStorage';
 import type { Services } from './services';
 import { createSharing } from './sharing';
 import { createSqliteDriver } from './sqliteDriver';
+import { createViewCapture } from './viewCapture';
 
 export function createPhoneServices(api: ApiClient): Services {
   const photoStorage = createPhotoStorage();
@@ -24,6 +25,7 @@ export function createPhoneServices(api: ApiClient): Services {
     photoPicker: createPhotoPicker(photoStorage),
     filePicker: createFilePicker(),
     sharing: createSharing(),
+    viewCapture: createViewCapture(),
     billing: createStoreBilling(storeBilling, Platform.OS === 'ios' ? 'apple' : 'google'),
   };
 }

@@ -8,6 +8,7 @@ import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photoPicker';
 import type { PhotoStorage } from './photoStorage';
 import type { Sharing } from './sharing';
+import type { ViewCapture } from './viewCapture';
 
 /** Everything that needs a phone, a store or a server. An entry point passes the implementations to AppRoot. */
 export interface Services {
@@ -19,5 +20,6 @@ export interface Services {
   photoPicker: PhotoPicker;
   filePicker: FilePicker;
   sharing: Sharing;
+  viewCapture: ViewCapture;
   billing: Billing;
 }

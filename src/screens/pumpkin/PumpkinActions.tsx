@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Weight from 'lucide-react-native/icons/weight';
@@ -24,6 +25,7 @@ export function PumpkinActions({ pumpkin }: { pumpkin: Pumpkin }): ReactElement 
     <View style={styles.actions}>
       <Button {...(isWeighed ? resultAction : measureAction)} />
       <TileRow>
+        <ActionTile label="Chart" icon={ChartLine} onPress={() => openScreen('chart')} />
         <ActionTile {...(isWeighed ? measureAction : weighOffAction)} />
       </TileRow>
     </View>

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
