@@ -27,7 +27,7 @@ function readLengthIn(row: TableRow, dimension: TapeDimension, context: LengthCo
   const rowUnit = parseUnit(getCell(row, layout, 'unit'));
   const headerUnit = layout.headerUnits[dimension];
   if (rowUnit && headerUnit && rowUnit !== headerUnit) {
-    return { problem: `The unit is ${rowUnit} in this row, but ${headerUnit} in the header.` };
+    return { problem: `The unit is “${rowUnit}” in this row, but “${headerUnit}” in the header.` };
   }
   const fileUnit = cell.unit ?? rowUnit ?? headerUnit;
   if (!fileUnit) onQuestion({ topic: 'lengthUnit' });

@@ -5,6 +5,8 @@ import { getCell, type Layout } from './layout';
 import { isHeaderRow, type Table, type TableRow } from './table';
 import type { MeasurementRow, RowError } from './types';
 
+const NO_VALUE_PATTERN = /^[-–—]*$/;
+
 interface RowSelection<Row> {
   rows: Row[];
   errors: RowError[];
@@ -12,7 +14,7 @@ interface RowSelection<Row> {
 
 /** A note, or a day of a prepared sheet on which nobody measured. */
 function isUnmeasured(row: TableRow, layout: Layout): boolean {
-  if (TAPE_DIMENSIONS.some((dimension) => getCell(row, layout, dimension) !== '')) return false;
+  if (!TAPE_DIMENSIONS.every((dimension) => NO_VALUE_PATTERN.test(getCell(row, layout, dimension)))) return false;
   const dateText = getCell(row, layout, 'date');
   return dateText === '' || parseDateCell(dateText) !== null;
 }

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import { countAllRecords } from '@/lib/repositories/allRecords';
+import { listRecords } from '@/lib/repositories/recordStorage';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { createFakeFilePicker } from '@dev/fakes/fakeFilePicker';
+import { buildMeasurement, buildPlant, buildPumpkin } from '@dev/testing/builders';
+import backupFixture from '@dev/testing/fixtures/backupVersion1.json';
+import { enterText, pressControl, renderApp } from '@dev/testing/renderApp';
+
+const CLEAN_FILE = 'Pumpkin,Date,CC (in),SS (in),ST (in)\nP1,2026-08-05,151,100,90';
+const OPEN_FILE = 'Pumpkin,Date,Circ,Side to side,EE\nP1,5/8/2026,381,254,228.6';
+const BACKUP_FILE = JSON.stringify(backupFixture);
+
+const plant = buildPlant();
+const pumpkin = buildPumpkin({ plantId: plant.id });
+
+async function openFile(text, records) {
+  const filePicker = createFakeFilePicker({ fileName: 'patch.csv', text });
+  const app = await renderApp('/import', { records, services: { filePicker } });
+  await pressControl('Choose a file');
+  return app;
+}
+
+it('stays on the introduction when the picker is cancelled', async () => {
+  await renderApp('/import');
+
+  await pressControl('Choose a file');
+
+  expect(screen.getByRole('heading', { name: 'Bring your seasons in' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['an empty file', '', /The file is empty/],
+  ['a file over 20 MB', 'x'.repeat(21 * 1024 * 1024), /larger than 20 MB/],
+])('explains why %s will not import', async (_kind, text, expectedMessage) => {
+  await openFile(text);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('writes nothing before the grower confirms', async () => {
+  const { database } = await openFile(CLEAN_FILE);
+  await screen.findByRole('button', { name: 'Import 1 measurement' });
+
+  expect(await countAllRecords(database)).toMatchObject({ total: 0 });
+});
+
+it('lists a problem with its row', async () => {
+  await openFile(`${CLEAN_FILE}\nP1,2026-08-12,152,100,90`);
+
+  for (const text of ['Row 3', 'The date 2026-08-12 is in the future.']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('offers no import while a question is open', async () => {
+  await openFile(OPEN_FILE);
+
+  await pressControl('cm', 'radio');
+
+  expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+});
+
+it('imports with the chosen date order and unit', async () => {
+  const { database } = await openFile(OPEN_FILE);
+
+  await pressControl('Aug 5', 'radio');
+  await pressControl('cm', 'radio');
+  await pressControl('Import 1 measurement');
+
+  expect(await listRecords(database, 'measurement')).toMatchObject([{ date: '2026-08-05', ccIn: 150 }]);
+});
+
+it('imports with the chosen column', async () => {
+  const { database } = await openFile(CLEAN_FILE.replace('CC', 'Round'));
+
+  await pressControl(/^Which column is the circumference/);
+  await pressControl(/^Round/);
+  await pressControl('Import 1 measurement');
+
+  expect(await listRecords(database, 'measurement')).toMatchObject([{ ccIn: 151 }]);
+});
+
+it('waits for the choice of a plant', async () => {
+  await openFile(CLEAN_FILE, { plant: [plant] });
+
+  expect(screen.getByRole('button', { name: 'Import 1 measurement' })).toBeDisabled();
+});
+
+it('creates an unnamed pumpkin with the typed name on the chosen plant', async () => {
+  const { database } = await openFile('Date,CC (in),SS,ST\n2026-08-05,150,100,90', { plant: [plant] });
+
+  await pressControl(/^Add to/);
+  await pressControl(/^A new pumpkin on Vine A/);
+  await enterText('Pumpkin name', 'Bertha');
+  await pressControl('Import 1 measurement');
+
+  expect(await listRecords(database, 'pumpkin')).toMatchObject([{ label: 'Bertha', plantId: plant.id }]);
+});
+
+it('replaces a different measurement after the grower opts in', async () => {
+  const measurement = buildMeasurement({ pumpkinId: pumpkin.id, date: '2026-08-05' });
+  const { database } = await openFile(CLEAN_FILE, { plant: [plant], pumpkin: [pumpkin], measurement: [measurement] });
+
+  await pressControl(/^Replace with/, 'switch');
+  await pressControl('Import 1 measurement');
+
+  expect(await listRecords(database, 'measurement')).toMatchObject([{ ccIn: 151 }]);
+});
+
+it("opens the Garden at the file's season", async () => {
+  await openFile(CLEAN_FILE.replace('2026', '2024'));
+
+  await pressControl('Import 1 measurement');
+  await pressControl('See your garden');
+
+  expect(screen.getByRole('button', { name: 'Season: 2024' })).toBeOnTheScreen();
+});
+
+it("reports a backup's missing photo files", async () => {
+  await openFile(BACKUP_FILE);
+
+  expect(screen.getByText(/The picture is missing for 1 photo/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['applies', 'an empty app', {}, 'metric'],
+  ['does not apply', 'an app in use', { plant: [plant] }, 'imperial'],
+])("%s a backup's settings in %s by default", async (_verb, _state, records, expectedUnits) => {
+  await openFile(BACKUP_FILE, records);
+
+  await pressControl('Import 12 records');
+
+  expect(useSettingsStore.getState().units).toBe(expectedUnits);
+});
