@@ -93,7 +93,10 @@ test('records restored from a backup win over their tombstones on the server', a
   await expect.poll(() => countLiveServerRecords(account)).toBe(12);
   await device.launchApp(`/plants/${JSON.parse(backup).records.plant[0].id}/edit`);
   await device.pressControl('Delete plant');
-  await device.page.getByRole('dialog').getByRole('button', { name: /^Delete/ }).click();
+  await device.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
   await expect.poll(() => countLiveServerRecords(account)).toBe(6);
 
   await device.launchApp('/import');

@@ -31,6 +31,7 @@ describe('variants of a clean file', () => {
     ['title rows', `My patch, 2026\nDate: today\n\n${CLEAN_FILE.replaceAll(',', ';')}`],
     ["Excel's separator line", `sep=,\n${CLEAN_FILE}`],
     ['blank rows', CLEAN_FILE.replace('\nP2', '\n\n,,,,\n  \nP2')],
+    ['more empty rows at the end than the row limit', CLEAN_FILE + ',,,,\n'.repeat(110_000)],
     ['days without lengths', `${CLEAN_FILE}P1,2026-08-21,,,\nP1,2026-12-22,-,-,-`],
     ['a repeated header', CLEAN_FILE.replace('\nP2', `\n${HEADER}\nP2`)],
     ['extra columns', CLEAN_FILE.replaceAll('\n', ',Rain,\n')],
@@ -41,7 +42,10 @@ describe('variants of a clean file', () => {
     ['inch marks in headers', `Pumpkin,Date,Circumference",SS",Stem to blossom"\n${ROWS}`],
     ['a row of units', `Pumpkin,Date,CC,SS,ST\n,,in,in,in\n${ROWS}`],
     ['a header on two rows', `Pumpkin,Date,Tape,,\n,,CC (in),SS (in),ST (in)\n${ROWS}`],
-    ['another column order', 'ST (in),SS (in),CC (in),Date,Pumpkin\n90,100,150.5,2026-08-05,P1\n75,80.25,120,2026-08-20,P2'],
+    [
+      'another column order',
+      'ST (in),SS (in),CC (in),Date,Pumpkin\n90,100,150.5,2026-08-05,P1\n75,80.25,120,2026-08-20,P2',
+    ],
   ])('reads %s', (_variant, text) => {
     expect(parseLines(text)).toMatchObject({ measurements: CLEAN_MEASUREMENTS, errors: [], questions: [] });
   });
@@ -135,9 +139,18 @@ describe('problems', () => {
     [HEADER, 'The file has no rows below its header.'],
     [`${HEADER}\nP1,2026-08-05,,,`, 'No row below the header has any lengths.'],
     ['Date,CC,SS\n2026-08-05,150,100', 'The header must name exactly one stem to blossom (ST) column.'],
-    ['Date,OTT\n2026-08-05,340', 'The file needs columns for the date, circumference, side to side and stem to blossom.'],
+    [
+      'Date,OTT\n2026-08-05,340',
+      'The file needs columns for the date, circumference, side to side and stem to blossom.',
+    ],
   ])('rejects the file %j', (text, message) => {
     expect(parseLines(text)).toMatchObject({ isFileRejected: true, errors: [{ rowNumber: 1, message }] });
+  });
+
+  it('rejects a file with values beyond row 100,000', () => {
+    expect(parseLines(HEADER, '\n'.repeat(100_000), ROWS).errors).toEqual([
+      { rowNumber: 100_001, message: 'The file has more than 100000 rows. Split it into smaller files.' },
+    ]);
   });
 
   it("rejects a date before the row's pollination date", () => {
@@ -155,7 +168,9 @@ describe('problems', () => {
   it('reports the earlier of two different rows for one pumpkin and day', () => {
     expect(parseLines(HEADER, 'P1,2026-08-05,150,100,90', 'p1,2026-08-05,151,100,90')).toMatchObject({
       measurements: [{ ccIn: 151 }],
-      errors: [{ rowNumber: 2, message: 'Row 3 has the same pumpkin and date with other lengths, and replaces this one.' }],
+      errors: [
+        { rowNumber: 2, message: 'Row 3 has the same pumpkin and date with other lengths, and replaces this one.' },
+      ],
     });
   });
 

@@ -6,12 +6,10 @@ import { getCell, resolveLayout, type CsvColumn, type Layout } from './csv/layou
 import { readMeasurementRow } from './csv/measurementRow';
 import { ROLE_NAMES } from './csv/messages';
 import { selectDataRows, selectLastRowPerDay, sortByRowNumber } from './csv/rowSelection';
-import { findTable, type TableRow } from './csv/table';
+import { findTable, MAX_ROW_COUNT, type TableRow } from './csv/table';
 import type { CsvAnswers, CsvMeasurement, CsvQuestion, MeasurementRow, RowError } from './csv/types';
 import { toLocalDate } from './dates';
 import type { LocalDate } from './records';
-
-const MAX_ROW_COUNT = 100_000;
 
 export interface MeasurementCsvOptions extends CsvAnswers {
   /** Later dates are rejected. Defaults to the device's date. */
@@ -72,14 +70,14 @@ function readRows(
 export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions = {}): MeasurementCsv {
   if (text.trim() === '') return rejectFile(1, 'The file is empty.');
   const table = findTable(text);
-  if (!table) {
+  if (table === 'tooLong') {
+    return rejectFile(MAX_ROW_COUNT + 1, `The file has more than ${MAX_ROW_COUNT} rows. Split it into smaller files.`);
+  }
+  if (table === 'notFound') {
     return rejectFile(1, 'The file needs columns for the date, circumference, side to side and stem to blossom.');
   }
   const { startRowNumber } = table;
   if (table.rows.length === 0) return rejectFile(startRowNumber, 'The file has no rows below its header.');
-  if (table.rows.length > MAX_ROW_COUNT) {
-    return rejectFile(startRowNumber, `The file has more than ${MAX_ROW_COUNT} rows. Split it into smaller files.`);
-  }
 
   const layout = resolveLayout(table, options);
   const { unnamedColumns } = layout;

@@ -117,7 +117,9 @@ it.each([
 
 it("keeps a stored photo's file when it updates the record", async () => {
   const deviceFields = { localUri: 'photos/a.jpg', uploadState: 'uploaded', remoteKey: photo.id };
-  await insertRecords(database, { photo: [{ ...photo, ...deviceFields, tags: [], updatedAt: '2020-01-01T00:00:00Z' }] });
+  await insertRecords(database, {
+    photo: [{ ...photo, ...deviceFields, tags: [], updatedAt: '2020-01-01T00:00:00Z' }],
+  });
 
   await importBackup(database, backup);
 

@@ -26,7 +26,10 @@ const text = fc.string({ unit: 'binary', maxLength: 14 }).map(removeUnstorableCh
 const name = text.filter((value) => value !== '');
 
 function createListArbitrary(fields, minLength = 0) {
-  return fc.array(fc.record({ id, createdAt: timestamp, updatedAt: timestamp, ...fields }), { minLength, maxLength: 4 });
+  return fc.array(fc.record({ id, createdAt: timestamp, updatedAt: timestamp, ...fields }), {
+    minLength,
+    maxLength: 4,
+  });
 }
 
 function createLinkArbitrary(records) {
@@ -116,7 +119,13 @@ function createGardenArbitrary(plants, pumpkins) {
       plantId: fc.option(plantId),
       note: text,
     }),
-    seed: createListArbitrary({ label: name, source: text, year: fc.option(year), quantity: fc.nat(99_999), notes: text }),
+    seed: createListArbitrary({
+      label: name,
+      source: text,
+      year: fc.option(year),
+      quantity: fc.nat(99_999),
+      notes: text,
+    }),
     competition: createListArbitrary({ name, date, place: text, pumpkinIds: fc.uniqueArray(pumpkinId) }),
   });
 }

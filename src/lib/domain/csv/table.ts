@@ -4,8 +4,13 @@ import { parseDateCell } from './dateCells';
 import { countRequiredRoles, REQUIRED_ROLES } from './headers';
 import { parseLengthCell, parseUnit } from './lengthCells';
 
+export const MAX_ROW_COUNT = 100_000;
+
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_TITLE_ROW_COUNT = 50;
+const VALUE_CHARACTER_PATTERN = /[^\s,;|]/;
+// The header must be within this many rows and characters of the start.
+const HEADER_SEARCH_ROW_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 50_000;
 const MAX_COLUMN_COUNT = 200;
 /** One known name alone, such as "Date", also occurs in title rows. */
 const MIN_HEADER_ROLE_COUNT = 2;
@@ -27,13 +32,16 @@ export interface Table {
   rows: TableRow[];
 }
 
-function splitRows(text: string, delimiter: string, maxRowCount?: number): TableRow[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: maxRowCount });
+function splitRows(text: string, delimiter: string, maxRowCount: number): { rows: TableRow[]; unreadText: string } {
+  // Fast mode would split the whole text into lines before it applies `preview`.
+  const config = { delimiter, newline: '\n', preview: maxRowCount, fastMode: false } as const;
+  const { data, errors, meta } = Papa.parse<string[]>(text, config);
   const errorIndexes = new Set(errors.map(({ row }) => row));
-  return data.flatMap((rawCells, index) => {
+  const rows = data.flatMap((rawCells, index) => {
     const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
     return cells.some(Boolean) ? { rowNumber: index + 1, cells, hasQuoteError: errorIndexes.has(index) } : [];
   });
+  return { rows, unreadText: meta.truncated ? text.slice(meta.cursor) : '' };
 }
 
 export function isHeaderRow({ cells }: TableRow): boolean {
@@ -76,17 +84,21 @@ function buildTableAtFirstRow(rows: TableRow[], firstRow: TableRow, delimiter: s
  * Finds the delimiter and the header together: the pair that names the most required columns, or else the first row
  * with a date and three numbers. Papa Parse's own detection counts fields, which titles and decimal commas mislead.
  */
-export function findTable(fileText: string): Table | null {
+export function findTable(fileText: string): Table | 'notFound' | 'tooLong' {
   const text = fileText.replace(/\r\n?/g, '\n');
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    splitRows(text, delimiter, MAX_TITLE_ROW_COUNT).map((row) => ({ delimiter, row })),
+    splitRows(leadingText, delimiter, HEADER_SEARCH_ROW_COUNT).rows.map((row) => ({ delimiter, row })),
   );
 
-  const [named] = candidates
+  const [header] = candidates
     .filter(({ row }) => isHeaderRow(row))
     .sort((first, second) => countRequiredRoles(second.row.cells) - countRequiredRoles(first.row.cells));
-  if (named) return buildTableAtHeader(splitRows(text, named.delimiter), named.row, named.delimiter);
+  const start = header ?? candidates.find(({ row }) => isMeasurementLike(row));
+  if (!start) return 'notFound';
 
-  const unnamed = candidates.find(({ row }) => isMeasurementLike(row));
-  return unnamed ? buildTableAtFirstRow(splitRows(text, unnamed.delimiter), unnamed.row, unnamed.delimiter) : null;
+  const { rows, unreadText } = splitRows(text, start.delimiter, MAX_ROW_COUNT);
+  if (VALUE_CHARACTER_PATTERN.test(unreadText)) return 'tooLong';
+  const buildTable = header ? buildTableAtHeader : buildTableAtFirstRow;
+  return buildTable(rows, start.row, start.delimiter);
 }
