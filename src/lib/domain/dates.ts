@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -21,7 +21,8 @@ export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate 
 
 /** Negative when toDate is before fromDate. */
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
-  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+  // Date.parse reads both dates as midnight UTC, so no time zone or clock change affects the difference.
+  return (Date.parse(toDate) - Date.parse(fromDate)) / millisecondsInDay;
 }
 
 export function getYear(date: LocalDate): number {
