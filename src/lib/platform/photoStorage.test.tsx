@@ -20,7 +20,7 @@ it('case 13: loads a photo after the path of the document directory changes', as
   const localUri = await photoStorage.storeFile('photo', createFile(Paths.cache).uri);
   const movedDirectory = new Directory('file:///mock/moved/');
   movedDirectory.create({ intermediates: true });
-  await new Directory(Paths.document, 'photos').move(new Directory(movedDirectory, 'photos'));
+  await new Directory(Paths.document, 'photos').move(movedDirectory);
   jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
 
   const uri = await photoStorage.resolveUri(localUri);
