@@ -1,0 +1,1 @@
+export { SharePictureScreen as default } from '@/screens/sharePicture/SharePictureScreen';
