@@ -50,7 +50,12 @@ defineScene('expenses-filled', (device) => launchWithCachedPro(device, '/expense
 
 defineScene('expenses-currencies', (device) => {
   const expense = [
-    buildExpense({ amountMinor: 1248950, category: 'equipment', note: 'Greenhouse with heating cables, fans and a misting line', plantId: longNamePlant.id }),
+    buildExpense({
+      amountMinor: 1248950,
+      category: 'equipment',
+      note: 'Greenhouse with heating cables, fans and a misting line',
+      plantId: longNamePlant.id,
+    }),
     buildExpense(),
     buildExpense({ amountMinor: 15000, currency: 'JPY', category: 'seed' }),
     buildExpense({ amountMinor: 1034075, seasonYear: 2025 }),
@@ -58,7 +63,9 @@ defineScene('expenses-currencies', (device) => {
   return launchWithCachedPro(device, '/expenses', { now: proGarden.now, records: { expense, plant: [longNamePlant] } });
 });
 
-defineScene('expense-form', (device) => launchWithCachedPro(device, `/expenses/${proGarden.records.expense[0].id}`, proGarden));
+defineScene('expense-form', (device) =>
+  launchWithCachedPro(device, `/expenses/${proGarden.records.expense[0].id}`, proGarden),
+);
 
 defineScene('expense-form-invalid', async (device) => {
   await launchWithCachedPro(device, '/expenses/new');
@@ -79,7 +86,9 @@ defineScene('seeds-no-match', async (device) => {
   await device.enterText('Search seeds', 'squash');
 });
 
-defineScene('seed-form-from-pumpkin', (device) => launchWithCachedPro(device, `/pumpkins/${moose.id}/save-seeds`, proGarden));
+defineScene('seed-form-from-pumpkin', (device) =>
+  launchWithCachedPro(device, `/pumpkins/${moose.id}/save-seeds`, proGarden),
+);
 
 defineScene('seed-picker', async (device) => {
   await launchWithCachedPro(device, '/plants/new', proGarden);

@@ -2,7 +2,11 @@ import { buildCompetition, buildExpense, buildSeed } from '@dev/testing/builders
 
 import { bertha, moose, northPlot, sampleGarden, tiny } from './sampleGarden';
 
-export const upcomingFair = buildCompetition({ date: '2026-10-02', place: 'Millbrook', pumpkinIds: [bertha.id, tiny.id] });
+export const upcomingFair = buildCompetition({
+  date: '2026-10-02',
+  place: 'Millbrook',
+  pumpkinIds: [bertha.id, tiny.id],
+});
 export const pastFair = buildCompetition({ date: '2025-10-02', place: 'Millbrook', pumpkinIds: [moose.id] });
 
 /** The sample garden with expenses, seeds and competitions, as launch options. */
@@ -10,7 +14,11 @@ export const proGarden = {
   now: sampleGarden.now,
   records: {
     ...sampleGarden.records,
-    competition: [upcomingFair, pastFair, buildCompetition({ name: 'Lakeside Giants', date: '2026-10-10', place: 'Heron Point' })],
+    competition: [
+      upcomingFair,
+      pastFair,
+      buildCompetition({ name: 'Lakeside Giants', date: '2026-10-10', place: 'Heron Point' }),
+    ],
     expense: [
       buildExpense({ amountMinor: 8640, note: 'Kelp and fish', date: '2026-08-10', plantId: northPlot.id }),
       buildExpense({ amountMinor: 3500, category: 'entryFee', date: '2026-08-02' }),

@@ -30,7 +30,13 @@ it.each([
   ['notFound', []],
   ['notFound', [{ ...paid, productId: 'another.product' }]],
   ['pending', [{ ...paid, isPending: true }]],
-  ['purchased', [{ ...paid, isPending: true }, { ...paid, isFinished: true }]],
+  [
+    'purchased',
+    [
+      { ...paid, isPending: true },
+      { ...paid, isFinished: true },
+    ],
+  ],
 ])('restores as %s from %j', async (expectedStatus, purchases) => {
   expect(await createBilling(purchases).billing.restore()).toMatchObject({ status: expectedStatus });
 });

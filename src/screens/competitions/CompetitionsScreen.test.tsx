@@ -47,7 +47,7 @@ it('saves a competition with its pumpkins', async () => {
 
   await enterText('Event name', 'Lakeside Giants');
   await pressControl('Date: Not set');
-  await pressControl(/August 29, 2026/);
+  await pressControl(/August 29, 2026/, 'radio');
   await pressControl(/^P1/, 'checkbox');
   await pressControl('Save competition');
 

@@ -5,10 +5,19 @@ import { grantPro } from '@dev/testing/grantPro';
 import { buildEntry, buildPage } from '@dev/testing/leaderboardBuilders';
 import { enterText, pressControl, renderApp } from '@dev/testing/renderApp';
 
-const damagedEntry = buildEntry({ growerDisplayName: 'Hollow Creek', weightLb: 2520, rank: null, resultType: 'damaged' });
+const damagedEntry = buildEntry({
+  growerDisplayName: 'Hollow Creek',
+  weightLb: 2520,
+  rank: null,
+  resultType: 'damaged',
+});
 const leadingEntry = buildEntry({ growerDisplayName: 'Two Crows', weightLb: 2015, competitionName: 'Lakeside' });
 const ownEntry = buildEntry({ isOwn: true, rank: 72, nextBetterRank: { rank: 70, weightLb: 1112.5 } });
-const firstPage = buildPage([damagedEntry, leadingEntry], { ownEntries: [ownEntry], rankedEntryCount: 90, nextCursor: 'next' });
+const firstPage = buildPage([damagedEntry, leadingEntry], {
+  ownEntries: [ownEntry],
+  rankedEntryCount: 90,
+  nextCursor: 'next',
+});
 
 function getPage({ query }) {
   if (query.event) return buildPage([{ ...leadingEntry, growerDisplayName: `Winner of ${query.event}` }]);

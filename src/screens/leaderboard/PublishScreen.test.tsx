@@ -13,10 +13,17 @@ const WEIGHT_LB = 1663.3597883597883;
 const WITHDRAWAL_WARNING = /P1 will be withdrawn from the leaderboard/;
 
 const plant = buildPlant({ seasonYear: 2025 });
-const pumpkin = buildPumpkin({ plantId: plant.id, status: 'weighed', actualWeightLb: WEIGHT_LB, weighOffDate: '2026-03-28' });
+const pumpkin = buildPumpkin({
+  plantId: plant.id,
+  status: 'weighed',
+  actualWeightLb: WEIGHT_LB,
+  weighOffDate: '2026-03-28',
+});
 const competition = buildCompetition({ date: '2026-03-28', pumpkinIds: [pumpkin.id] });
 const entry = buildEntry({ isOwn: true, pumpkinId: pumpkin.id, pumpkinLabel: 'P1', weightLb: WEIGHT_LB });
 const options = { session: 'signedIn', records: { plant: [plant], pumpkin: [pumpkin], competition: [competition] } };
+
+beforeEach(grantPro);
 
 describe('publishing', () => {
   async function publishAs(displayName, routes = {}) {

@@ -13,10 +13,16 @@ const OFFER_TEXT = /Pay once/;
 const UNLOCKED_TEXT = /^Unlocked/;
 
 async function renderFreeAccount({ url = '/pro', billing = createFakeBilling(), routes = {}, ...options } = {}) {
+  let entitlement = FREE_ENTITLEMENT;
+  function verifyReceipt() {
+    entitlement = PRO_ENTITLEMENT;
+    return entitlement;
+  }
+
   const { server } = await renderApp(url, {
     session: 'signedIn',
     services: { billing },
-    routes: { 'GET /entitlement': () => FREE_ENTITLEMENT, 'POST /entitlement/verify': () => PRO_ENTITLEMENT, ...routes },
+    routes: { 'GET /entitlement': () => entitlement, 'POST /entitlement/verify': verifyReceipt, ...routes },
     ...options,
   });
   return { billing, server };

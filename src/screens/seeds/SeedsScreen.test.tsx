@@ -66,7 +66,9 @@ describe('the plant form', () => {
     await pickSeed('2145 McMullen');
     await pressControl('Save plant');
 
-    expect(await listRecords(database, 'plant')).toMatchObject([{ seedId: depletedSeed.id, seedLabel: '2145 McMullen' }]);
+    expect(await listRecords(database, 'plant')).toMatchObject([
+      { seedId: depletedSeed.id, seedLabel: '2145 McMullen' },
+    ]);
   });
 
   it('takes no seed after the label is edited by hand', async () => {
