@@ -8,8 +8,8 @@ import { useColors } from '@/theme/useTheme';
 
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayerProps, type ChartScale } from './chartScale';
 
-/** LineChart draws maxValue this far under its own top edge. */
-const LINE_CHART_TOP_INSET = 9;
+/** LineChart draws maxValue at 1 pt less than yAxisExtraHeight from its top edge. */
+const Y_AXIS_EXTRA_HEIGHT = PLOT_TOP + 1;
 /** LineChart mounts views for each column, so a span of years has several days in one. */
 const MAX_COLUMN_COUNT = 200;
 
@@ -44,8 +44,10 @@ export function ChartLines({ data, scale }: ChartLayerProps): ReactElement {
   }
 
   return (
-    <View style={styles.lines}>
+    <View style={StyleSheet.absoluteFill}>
       <LineChart
+        // LineChart keeps its old paths when only dataSet changes.
+        key={JSON.stringify(dataSets)}
         dataSet={dataSets}
         width={scale.plotWidth}
         height={PLOT_HEIGHT}
@@ -61,7 +63,7 @@ export function ChartLines({ data, scale }: ChartLayerProps): ReactElement {
         startOpacity={0.4}
         endOpacity={0}
         yAxisLabelWidth={0}
-        yAxisExtraHeight={0}
+        yAxisExtraHeight={Y_AXIS_EXTRA_HEIGHT}
         yAxisThickness={0}
         xAxisThickness={0}
         hideAxesAndRules
@@ -71,7 +73,3 @@ export function ChartLines({ data, scale }: ChartLayerProps): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  lines: { position: 'absolute', top: PLOT_TOP - LINE_CHART_TOP_INSET, left: 0, right: 0 },
-});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { interpolateValue, type DayValue } from '@/lib/domain/growthSeries';
@@ -24,7 +24,7 @@ function sampleLine(line: DayValue[], scale: ChartScale): Point[] {
   });
 }
 
-/** Names the forecast, and in a comparison every series, at the end of its line. */
+/** Names the forecast above its band, and in a comparison every series at the end of its line. */
 export function SeriesLabels({ data, scale }: ChartLayerProps): ReactElement {
   const colors = useColors();
   const getSeriesColor = useSeriesColor();
@@ -35,7 +35,7 @@ export function SeriesLabels({ data, scale }: ChartLayerProps): ReactElement {
     line,
     color: index === 0 ? colors.accentText : getSeriesColor(index),
   }));
-  if (forecast) namedLines.unshift({ name: forecast.label, line: forecast.line, color: colors.text });
+  if (forecast) namedLines.unshift({ name: forecast.label, line: forecast.upperBounds, color: colors.text });
 
   const labels = namedLines.flatMap(({ name, line, color }) => {
     const endPoint = line.at(-1);
@@ -47,22 +47,22 @@ export function SeriesLabels({ data, scale }: ChartLayerProps): ReactElement {
   return (
     <>
       {layOutLabels(labels, linePoints, scale.plotWidth).map(({ name, color, anchor, frame }, index) => (
-        <Text
-          key={index}
-          variant="tab"
-          isEmphasized
-          align={frame.left < anchor.x ? 'right' : 'left'}
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={[styles.label, frame, { color }]}
-        >
-          {name}
-        </Text>
+        <View key={index} style={[styles.frame, frame, frame.left < anchor.x && styles.leftOfAnchor]}>
+          <View style={styles.label}>
+            <View style={[styles.backing, { backgroundColor: colors.page }]} />
+            <Text variant="tab" isEmphasized numberOfLines={1} allowFontScaling={false} style={{ color }}>
+              {name}
+            </Text>
+          </View>
+        </View>
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', lineHeight: LABEL_HEIGHT },
+  frame: { position: 'absolute', height: LABEL_HEIGHT, alignItems: 'flex-start', justifyContent: 'center' },
+  leftOfAnchor: { alignItems: 'flex-end' },
+  label: { paddingHorizontal: 4 },
+  backing: { position: 'absolute', inset: 0, borderRadius: 8, opacity: 0.7 },
 });

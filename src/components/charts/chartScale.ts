@@ -46,7 +46,7 @@ function listRoundNumbers(mantissas: number[]): number[] {
 function listGridlineValues(minValue: number, maxValue: number, unitFactor: number): number[] {
   const maxStep = ((maxValue - minValue) * unitFactor) / GRIDLINE_COUNT;
   const step = (VALUE_STEPS.filter((candidate) => candidate <= maxStep).at(-1) ?? 1) / unitFactor;
-  const firstMultiple = Math.floor(minValue / step) + 1;
+  const firstMultiple = Math.round(minValue / step) + 1;
   return Array.from({ length: GRIDLINE_COUNT }, (_, index) => (firstMultiple + index) * step);
 }
 

@@ -8,6 +8,8 @@ const ANCHOR_GAP = 8;
 const VERTICAL_OFFSETS = [-20, 4, -38, 22, -56, 40];
 /** Covering another label costs more than covering any number of line points. */
 const LABEL_OVERLAP_COST = 10_000;
+/** In line points for each step down the order of preference. A distant label would seem to name another line. */
+const PREFERENCE_COST = 5;
 
 export interface LabelRequest {
   anchor: Point;
@@ -50,7 +52,8 @@ export function layOutLabels<Label extends LabelRequest>(
     const candidates = listCandidateFrames(label, plotWidth).map((frame, preferenceIndex) => {
       const overlapCount = framedLabels.filter((other) => areFramesOverlapping(frame, other.frame)).length;
       const coveredPointCount = linePoints.filter((point) => containsPoint(frame, point)).length;
-      return { frame, cost: overlapCount * LABEL_OVERLAP_COST + coveredPointCount + preferenceIndex };
+      const cost = overlapCount * LABEL_OVERLAP_COST + coveredPointCount + preferenceIndex * PREFERENCE_COST;
+      return { frame, cost };
     });
     const { frame } = candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
     framedLabels.push({ ...label, frame });

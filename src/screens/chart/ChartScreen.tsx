@@ -63,8 +63,8 @@ function ChartSections(history: PumpkinHistory): ReactElement {
       <ChartPanel content={content} />
       <SegmentedControl label="Chart of" options={listOptions(METRIC_LABELS)} value={metric} onChange={setMetric} />
       <ChartNotes content={content} histories={[history, ...comparedHistories]} />
+      {!outlook?.forecasts.length && <GainTiles measurements={measurements} />}
       {outlook && <ForecastTiles outlook={outlook} goalWeightLb={pumpkin.goalWeightLb} />}
-      {!outlook && <GainTiles measurements={measurements} />}
       <CompareSection history={history} comparedIds={comparedIds} onChange={setRequestedIds} />
       {outlook && <ForecastInputsSection pumpkin={pumpkin} outlook={outlook} />}
     </>

@@ -27,12 +27,15 @@ function describeMissingForecast(outlook: WeighOffOutlook, { formatDate }: Forma
   );
 }
 
-export function ForecastTiles({ outlook, goalWeightLb }: ForecastTilesProps): ReactElement {
+export function ForecastTiles({ outlook, goalWeightLb }: ForecastTilesProps): ReactElement | null {
   const formatter = useFormatter();
   const { formatWeight, formatScaleWeight, formatWeightRange, formatGain, formatMonthAndDay, weightUnit } = formatter;
   const { forecasts, targetDate, neededGainLb } = outlook;
   const forecast = forecasts.at(-1);
   const goalCaption = targetDate === null ? weightUnit : `${weightUnit} by ${formatMonthAndDay(targetDate)}`;
+  const notice = forecast ? null : <Notice message={describeMissingForecast(outlook, formatter)} />;
+
+  if (!forecast && goalWeightLb === null) return notice;
   return (
     <>
       <TileRow>
@@ -53,7 +56,7 @@ export function ForecastTiles({ outlook, goalWeightLb }: ForecastTilesProps): Re
           caption={neededGainLb === 0 ? 'goal reached' : `${weightUnit} a day`}
         />
       </TileRow>
-      {!forecast && <Notice message={describeMissingForecast(outlook, formatter)} />}
+      {notice}
     </>
   );
 }

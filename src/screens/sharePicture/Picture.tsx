@@ -20,7 +20,7 @@ const DESIGN_WIDTH = 350;
 const DRAWING_GRADIENT_COLORS = ['#ffe3bd', '#ffa552'] as const;
 /** Darkens the top and the bottom of a photo, where the text lies. */
 const SCRIM_COLORS = ['#0f0b0ab3', '#0f0b0a00', '#0f0b0a00', '#0f0b0aa6', '#0f0b0ae6'] as const;
-const SCRIM_LOCATIONS = [0.04, 0.3, 0.5, 0.76, 1] as const;
+const SCRIM_LOCATIONS = [0.1, 0.32, 0.54, 0.8, 1] as const;
 
 interface PictureProps {
   ref: Ref<View>;
@@ -43,7 +43,7 @@ export function Picture({ ref, width, text, photo, onPhotoLoad }: PictureProps):
   const badgeColor = photo ? COLORS.dark.accent : COLORS.light.text;
   return (
     <ColorSchemeContext value={photo ? 'dark' : 'light'}>
-      <View ref={ref} collapsable={false} style={[styles.picture, size]}>
+      <View ref={ref} collapsable={false} style={[size, photo && styles.photoBackdrop]}>
         {photo && <PhotoImage key={photo.id} photo={photo} onLoad={onPhotoLoad} isLarge />}
         <LinearGradient
           colors={photo ? SCRIM_COLORS : DRAWING_GRADIENT_COLORS}
@@ -94,7 +94,7 @@ export function Picture({ ref, width, text, photo, onPhotoLoad }: PictureProps):
 }
 
 const styles = StyleSheet.create({
-  picture: { backgroundColor: COLORS.dark.card },
+  photoBackdrop: { backgroundColor: COLORS.dark.card },
   content: { position: 'absolute', inset: 0 },
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },

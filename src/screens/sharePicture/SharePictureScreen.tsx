@@ -30,7 +30,7 @@ import { buildPictureText, type PictureText } from './pictureText';
 
 const LOADER_PROPS = { title: 'Share a picture', exitButton: 'close', skeleton: 'cards' } as const;
 /** Keeps the choice of photos in view on a short screen. */
-const MAX_WINDOW_HEIGHT_SHARE = 0.57;
+const MAX_WINDOW_HEIGHT_SHARE = 0.53;
 
 interface PictureEditorProps {
   pumpkin: Pumpkin;
@@ -72,6 +72,7 @@ function PictureEditor({ pumpkin, text, photos }: PictureEditorProps): ReactElem
   const description = joinDetails([text.name, text.day, `${text.weight} ${text.weightCaption}`, ...text.facts]);
   return (
     <ScrollBody
+      contentStyle={styles.content}
       footer={
         <Button
           label="Share picture"
@@ -133,6 +134,7 @@ export function SharePictureScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'space-evenly' },
   // Only the preview is rounded: a JPEG has no transparent corners.
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADII.card },
 });
