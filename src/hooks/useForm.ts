@@ -40,6 +40,8 @@ interface FormOptions<Values, Fields> {
   /** Validates the input values and converts them to the fields to store. */
   schema: z.ZodType<Fields, Values>;
   onSubmit: (form: SubmittedForm<Fields>) => Promise<void>;
+  /** For a screen that stays open after saving: leaving it no longer asks about changes. */
+  isSaved?: boolean;
 }
 
 function pickChangedFields<Fields extends object>(fields: Fields, initialFields: Fields | undefined): Partial<Fields> {
@@ -54,10 +56,11 @@ export function useForm<Values extends object, Fields extends object>({
   initialValues,
   schema,
   onSubmit,
+  isSaved = false,
 }: FormOptions<Values, Fields>): Form<Values> {
   const [initialFields] = useState(() => schema.safeParse(initialValues).data);
   const formik = useFormik<Values>({ initialValues, onSubmit: submitValidValues });
-  const { leaveScreen, hasLeftScreen } = useLeaveGuard(formik.dirty);
+  const { leaveScreen, hasLeftScreen } = useLeaveGuard(formik.dirty && !isSaved);
   const submission = useAsyncAction(formik.submitForm);
   const issues = formik.submitCount > 0 ? (schema.safeParse(formik.values).error?.issues ?? []) : [];
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -26,6 +27,7 @@ export function PumpkinActions({ pumpkin }: { pumpkin: Pumpkin }): ReactElement 
       <Button {...(isWeighed ? resultAction : measureAction)} />
       <TileRow>
         <ActionTile label="Chart" icon={ChartLine} onPress={() => openScreen('chart')} />
+        <ActionTile label="Photo estimate" icon={Camera} onPress={() => openScreen('photo-estimate')} />
         <ActionTile {...(isWeighed ? measureAction : weighOffAction)} />
       </TileRow>
     </View>
