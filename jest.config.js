@@ -29,6 +29,9 @@ function createScreenProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.ts'],
     moduleNameMapper: {
       ...MODULE_PATHS,
+      // Metro takes this source file too; the CommonJS build has no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^axios$': require.resolve('axios'),
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

@@ -62,10 +62,10 @@ export function Sheet({ id, title, message, content, isClosing, dismiss }: OpenS
       onAccessibilityEscape={dismiss}
       style={styles.overlay}
     >
-      <Animated.View style={[styles.backdrop, backdropOpacity]}>
-        <Pressable role="button" aria-label="Dismiss" onPress={dismiss} style={StyleSheet.absoluteFill} />
-      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View style={[styles.backdrop, backdropOpacity]}>
+          <Pressable role="button" aria-label="Dismiss" onPress={dismiss} style={StyleSheet.absoluteFill} />
+        </Animated.View>
         <Animated.View style={[styles.panel, { marginTop }, isClosing && styles.inert, panelPosition]}>
           <Card style={styles.card}>
             <GestureDetector gesture={dragGesture}>
@@ -99,7 +99,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
     backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-    container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    container: { flex: 1, justifyContent: 'flex-end' },
     panel: { flexShrink: 1 },
     inert: { pointerEvents: 'box-only' },
     card: {
