@@ -5,7 +5,7 @@ test('acceptance 7: a task every 3 days has dots on days 0, 3 and 6', async ({ d
   await device.launchApp('/calendar', { now: '2026-08-24T09:00' });
 
   await device.pressControl('Add task');
-  await device.pressControl('Every few days', 'radio');
+  await device.pressControl('Custom', 'radio');
   await device.enterText('Repeat every', '3');
   await device.pressControl(/^Remind me/, 'switch');
   await device.pressControl('Save task');

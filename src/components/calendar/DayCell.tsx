@@ -1,6 +1,6 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { createContext, useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { Icon } from '@/components/ui/Icon';
@@ -11,9 +11,11 @@ import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/lib/domain/records';
 import { joinDetails } from '@/lib/format/text';
 import { playSelectionHaptic } from '@/lib/platform/haptics';
+import { MIN_TARGET_SIZE } from '@/theme/tokens';
 import { createStylesHook, useControlColor } from '@/theme/useTheme';
 
-export const DAY_CELL_HEIGHT = 52;
+const DAY_CELL_HEIGHT = 52;
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
 
 export interface DayMarking {
   dotColors: string[];
@@ -32,9 +34,15 @@ export interface DayCellOptions {
 
 export const DayCellContext = createContext<DayCellOptions | null>(null);
 
+/** A short phone gets lower cells, which leaves room for the day's first task under the grid. */
+export function useDayCellHeight(): number {
+  return useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT ? MIN_TARGET_SIZE : DAY_CELL_HEIGHT;
+}
+
 export function DayCell({ date: dateData }: { date?: DateData }): ReactElement | null {
   const styles = useStyles();
   const backgroundColor = useControlColor();
+  const height = useDayCellHeight();
   const today = useToday();
   const { formatFullDate } = useFormatter();
   const options = useContext(DayCellContext);
@@ -54,7 +62,7 @@ export function DayCell({ date: dateData }: { date?: DateData }): ReactElement |
         playSelectionHaptic();
         onSelectDate(date);
       }}
-      style={styles.target}
+      style={[styles.target, { height }]}
     >
       <View style={[styles.cell, { backgroundColor }, date === today && styles.today, isSelected && styles.selected]}>
         <Text color={isSelected ? 'invertedText' : 'text'} maxFontSizeMultiplier={1.3}>
@@ -79,7 +87,7 @@ export function DayCell({ date: dateData }: { date?: DateData }): ReactElement |
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    target: { alignSelf: 'stretch', height: DAY_CELL_HEIGHT, padding: 2 },
+    target: { alignSelf: 'stretch', padding: 2 },
     cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, borderRadius: 14 },
     today: { borderWidth: 1.5, borderColor: colors.accent },
     selected: { borderWidth: 0, backgroundColor: colors.text },

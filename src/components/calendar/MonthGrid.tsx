@@ -12,7 +12,7 @@ import { addDaysToDate, addMonthsToDate, getYear } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/records';
 import { MIN_TARGET_SIZE, PAGE_MARGIN } from '@/theme/tokens';
 
-import { DAY_CELL_HEIGHT, DayCell, DayCellContext, type DayCellOptions } from './DayCell';
+import { DayCell, DayCellContext, useDayCellHeight, type DayCellOptions } from './DayCell';
 
 const DAYS_PER_WEEK = 7;
 const MAX_WEEK_COUNT = 6;
@@ -39,6 +39,7 @@ export function MonthGrid({
   ...cellOptions
 }: MonthGridProps): ReactElement {
   const { formatMonth, formatWeekday } = useFormatter();
+  const dayCellHeight = useDayCellHeight();
   // expo-localization counts Sunday as 1, and react-native-calendars as 0.
   const firstDay = (useCalendars()[0].firstWeekday ?? 1) - 1;
   const weekdayDates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
@@ -89,7 +90,7 @@ export function MonthGrid({
             customHeader={EmptyHeader}
             dayComponent={DayCell}
             theme={CALENDAR_THEME}
-            style={[styles.weeks, hasFixedHeight && styles.sixWeeks]}
+            style={[styles.weeks, hasFixedHeight && { height: MAX_WEEK_COUNT * dayCellHeight }]}
           />
         </DayCellContext>
       </View>
@@ -102,5 +103,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   weekdays: { flexDirection: 'row', marginTop: 8, marginBottom: 2 },
   weeks: { paddingLeft: 0, paddingRight: 0 },
-  sixWeeks: { height: MAX_WEEK_COUNT * DAY_CELL_HEIGHT },
 });

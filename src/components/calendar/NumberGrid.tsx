@@ -5,6 +5,7 @@ import type { Option } from '@/components/ui/option';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playSelectionHaptic } from '@/lib/platform/haptics';
+import { MIN_TARGET_SIZE } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
 
 interface NumberGridProps {
@@ -51,7 +52,7 @@ export function NumberGrid({ label, options, value, onChange }: NumberGridProps)
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
-    target: { width: '16.66%', height: 46, padding: 2 },
+    target: { width: '16.66%', height: MIN_TARGET_SIZE, padding: 2 },
     cell: {
       flex: 1,
       alignItems: 'center',

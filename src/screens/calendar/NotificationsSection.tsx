@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/ui/Section';
@@ -21,7 +22,8 @@ export function NotificationsSection(): ReactElement {
     <Section title="Reminders">
       <SwitchRow
         title="Notifications"
-        subtitle="For tasks that have a reminder, on this phone"
+        subtitle="Task reminders on this phone"
+        icon={Bell}
         value={status !== 'switchedOff'}
         onChange={setNotificationsOn}
       />

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { TimeField } from '@/components/calendar/TimeField';
 import { ChipField } from '@/components/forms/ChipField';
 import { DateField } from '@/components/forms/DateField';
+import { Field } from '@/components/forms/Field';
 import { PlantField } from '@/components/forms/PlantField';
 import { TextField } from '@/components/forms/TextField';
 import { listOptions } from '@/components/ui/option';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Form } from '@/hooks/useForm';
 import type { RepeatRule } from '@/lib/domain/records';
 import { TASK_TYPE_LABELS } from '@/lib/format/taskLabels';
@@ -19,8 +21,8 @@ const TYPE_OPTIONS = listOptions(TASK_TYPE_LABELS).map((option) => ({ ...option,
 const REPEAT_OPTIONS = listOptions<RepeatRule>({
   none: 'Never',
   daily: 'Daily',
-  everyN: 'Every few days',
   weekly: 'Weekly',
+  everyN: 'Custom',
 });
 
 interface TaskFieldsProps {
@@ -42,7 +44,9 @@ export function TaskFields({ form, dateLabel = 'Date' }: TaskFieldsProps): React
           <TimeField label="Time" {...form.bindField('time')} />
         </View>
       </View>
-      <ChipField label="Repeat" options={REPEAT_OPTIONS} {...form.bindField('repeat')} />
+      <Field label="Repeat">
+        <SegmentedControl label="Repeat" options={REPEAT_OPTIONS} {...form.bindField('repeat')} />
+      </Field>
       {repeat !== 'none' && (
         <View style={styles.columns}>
           {repeat === 'everyN' && (

@@ -56,7 +56,7 @@ describe('scheduling', () => {
   it('acceptance 7: hands date triggers for days 0, 3 and 6 at the set time to expo-notifications', async () => {
     await renderWithAdapter('/tasks/new', []);
 
-    await pressControl('Every few days', 'radio');
+    await pressControl('Custom', 'radio');
     await enterText('Repeat every', '3');
     await pressControl(/^Remind me/, 'switch');
     await pressControl('Save task');
