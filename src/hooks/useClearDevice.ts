@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { Session } from '@/lib/api/sessionStorage';
 import { deleteAllRows } from '@/lib/repositories/syncRepository';
 import { clearEntitlement } from '@/stores/entitlementStore';
+import { clearLeaderboardCache } from '@/stores/leaderboardStore';
 import { selectSeason } from '@/stores/seasonStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { resetSettings } from '@/stores/settingsStore';
@@ -16,6 +17,7 @@ const STORAGE_KEY_PREFIX = 'overtop.';
 
 async function clearStores(): Promise<void> {
   clearEntitlement();
+  clearLeaderboardCache();
   resetSettings();
   selectSeason(null);
   useSessionStore.setState({ hasSkippedSignIn: false });

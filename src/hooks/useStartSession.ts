@@ -7,6 +7,7 @@ import type { AuthTokens } from '@/lib/api/generated/types.gen';
 import type { Database } from '@/lib/db/database';
 import { getSyncState } from '@/lib/repositories/syncRepository';
 import { clearEntitlement } from '@/stores/entitlementStore';
+import { clearLeaderboardCache } from '@/stores/leaderboardStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { useClearDevice } from './useClearDevice';
@@ -53,6 +54,7 @@ export function useStartSession(): (tokens: AuthTokens, email: string | null) =>
     switch (await requestMergeChoice()) {
       case 'merge':
         clearEntitlement();
+        clearLeaderboardCache();
         await api.sessionStorage.saveSession(session);
         return true;
       case 'discard':
