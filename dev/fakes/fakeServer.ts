@@ -1,4 +1,5 @@
 import { ApiError, createResponseError, throwIfAborted } from '@/lib/api/apiError';
+import type { SyncResponse } from '@/lib/api/generated/types.gen';
 import type { HttpRequest, HttpTransport } from '@/lib/api/httpTransport';
 import type { Network } from '@/lib/platform/network';
 
@@ -15,6 +16,11 @@ export interface FakeServer {
   listRequests(route?: string): HttpRequest[];
 }
 
+export function buildSyncResponse(overrides: Partial<SyncResponse> = {}): SyncResponse {
+  const serverTime = new Date().toISOString();
+  return { serverTime, changes: [], cursor: 'epoch:0', hasMore: false, rejectedChanges: [], ...overrides };
+}
+
 const AUTH_TOKENS = { userId: FAKE_USER_ID, ...FAKE_TOKENS };
 
 /** Any credentials sign in to one fixed account, and a sync accepts everything. */
@@ -29,13 +35,7 @@ const DEFAULT_ROUTES: FakeRoutes = {
   'POST /auth/logout': () => null,
   'DELETE /me': () => null,
   'POST /photos': ({ form }) => ({ remoteKey: form?.id }),
-  'POST /sync': () => ({
-    serverTime: new Date().toISOString(),
-    changes: [],
-    cursor: 'epoch:0',
-    hasMore: false,
-    rejectedChanges: [],
-  }),
+  'POST /sync': () => buildSyncResponse(),
 };
 
 function getRoute({ method, path }: HttpRequest): string {
