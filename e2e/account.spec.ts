@@ -26,13 +26,13 @@ async function waitForBackup(device: Device) {
 
 async function launchWithBackedUpPhoto(device: Device, account: TestAccount) {
   const photo = buildPhoto({ plantId: plant.id });
-  await device.launchApp();
+  await device.launchApp('/', { records: { ...records, photo: [{ ...photo, localUri: photo.id }] } });
   const bytes = [...(await device.page.screenshot({ type: 'jpeg' }))];
-  const localUri = await device.page.evaluate(
+  await device.page.evaluate(
     (file) => globalThis.overtopServices.photoStorage.storeBytes(file.id, new Uint8Array(file.bytes)),
     { id: photo.id, bytes },
   );
-  await device.launchApp('/settings', { account, records: { ...records, photo: [{ ...photo, localUri }] } });
+  await device.launchApp('/settings', { account });
   await waitForBackup(device);
 }
 

@@ -30,7 +30,11 @@ function setAccounts(session: Session | null): void {
 /** Loads the stored session, and follows the client's from then on. */
 export async function restoreSession({ sessionStorage }: ApiClient): Promise<void> {
   sessionStorage.subscribeToSession(setAccounts);
-  const [skippedValue] = await Promise.all([AsyncStorage.getItem(SKIPPED_SIGN_IN_KEY), sessionStorage.loadSession()]);
+  const [skippedValue] = await Promise.all([
+    AsyncStorage.getItem(SKIPPED_SIGN_IN_KEY),
+    // An unreadable keychain must not lock the grower out of the records on the device.
+    sessionStorage.loadSession().catch(console.warn),
+  ]);
   useSessionStore.setState({ hasSkippedSignIn: skippedValue !== null });
 }
 

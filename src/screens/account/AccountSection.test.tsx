@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, RefreshControl } from 'react-native';
 
 import { createResponseError } from '@/lib/api/apiError';
 import { listRecords } from '@/lib/repositories/recordStorage';
@@ -8,7 +9,7 @@ import { updateSettings } from '@/stores/settingsStore';
 import { buildSyncResponse } from '@dev/fakes/fakeServer';
 import { buildPlant, buildSeed } from '@dev/testing/builders';
 import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
-import { listPushedRecords } from '@dev/testing/wireRecords';
+import { buildWireRecord, listPushedRecords } from '@dev/testing/wireRecords';
 
 const plant = buildPlant();
 
@@ -42,6 +43,19 @@ describe('sync status', () => {
     await settleApp();
 
     expect(screen.getByText('Your garden is backed up')).toBeVisible();
+  });
+
+  it.each([
+    ['on foreground', () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'))],
+    ['when the Garden is pulled down', () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')],
+  ])('syncs %s', async (_, triggerSync) => {
+    const { server } = await renderApp('/', { session: 'signedIn' });
+    const changes = [buildWireRecord('plant', plant)];
+    server.setRoutes({ 'POST /sync': () => buildSyncResponse({ changes }) });
+
+    await act(async () => triggerSync());
+
+    expect(await screen.findByText('Vine A')).toBeVisible();
   });
 
   it('leads from a rejected record to its form', async () => {

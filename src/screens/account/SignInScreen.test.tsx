@@ -83,6 +83,41 @@ describe('on a fresh install', () => {
   });
 });
 
+describe('before an account-only action', () => {
+  async function startPurchase() {
+    const app = await renderApp('/pro');
+    await pressControl(/^Unlock for life/);
+    return app;
+  }
+
+  it('continues the action as a guest', async () => {
+    const { server } = await startPurchase();
+
+    await pressControl(/^Continue as a guest/);
+
+    expect(server.listRequests('POST /entitlement/verify')).not.toEqual([]);
+  });
+
+  it('continues the action after signing in', async () => {
+    const { server } = await startPurchase();
+    await pressControl(/^Sign in/);
+
+    await submitCredentials('Sign in');
+
+    expect(server.listRequests('POST /entitlement/verify')).not.toEqual([]);
+  });
+
+  it('cancels the action when Sign-in is closed', async () => {
+    const { server } = await startPurchase();
+    await pressControl(/^Sign in/);
+
+    await pressControl('Close');
+
+    expect(screen.getByRole('button', { name: /^Unlock for life/ })).toBeEnabled();
+    expect(server.listRequests()).toEqual([]);
+  });
+});
+
 describe('with a garden on the device', () => {
   const records = { plant: [plant] };
   const otherTokens = { userId: '22222222-2222-4222-8222-222222222222', accessToken: 'a', refreshToken: 'r' };
