@@ -61,7 +61,7 @@ function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElem
           message="If you forget your password, this code is the only way back in. Keep it away from this phone, such as with your seeds."
         >
           <Card style={styles.codeCard}>
-            <Text selectable variant="section" color="accentText" isEmphasized align="center">
+            <Text selectable variant="value" color="accentText" isEmphasized align="center">
               {recoveryCode}
             </Text>
           </Card>
@@ -80,5 +80,5 @@ export function RecoveryCodeFlow({ Form }: { Form: (props: RecoveryCodeFormProps
 }
 
 const styles = StyleSheet.create({
-  codeCard: { paddingVertical: 28, marginBottom: 4 },
+  codeCard: { paddingHorizontal: 8, paddingVertical: 24, marginBottom: 4 },
 });

@@ -25,6 +25,7 @@ import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { describeRecord, type RecordDescription } from './describeRecord';
+import { describeRejection } from './describeRejection';
 
 /** Further records take the place of those that have been fixed. */
 const MAX_LISTED_RECORD_COUNT = 50;
@@ -44,7 +45,8 @@ const SETTINGS_REJECTION: Rejection = {
 async function listRejections(database: Database, formatter: Formatter): Promise<Rejection[]> {
   const rejections: Rejection[] = [];
   for (const { change, message } of await listRejectedRecords(database, MAX_LISTED_RECORD_COUNT)) {
-    rejections.push({ id: change.id, message, ...(await describeRecord(database, change, formatter)) });
+    const description = await describeRecord(database, change, formatter);
+    rejections.push({ ...description, id: change.id, message: describeRejection(message) });
   }
   return rejections;
 }

@@ -25,7 +25,7 @@ import { emailSchema, passwordSchema } from './credentialSchemas';
 import { useAccountForm } from './useAccountForm';
 
 /** In a shorter window the artwork moves beside the name, so that every button stays in view. */
-const MIN_TALL_WINDOW_HEIGHT = 800;
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
