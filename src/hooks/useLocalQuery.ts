@@ -22,11 +22,12 @@ export function useLocalQuery<Data>(
   });
 }
 
-export async function refreshLocalQueries(queryClient: QueryClient): Promise<void> {
+/** Marks the results as stale before it returns, because the writer may open another screen in the next microtask. */
+export function refreshLocalQueries(queryClient: QueryClient): void {
   const queryKey = [LOCAL_QUERY_SCOPE];
   // A form takes its initial values once, so it must never mount with a cached result from before the write.
   queryClient.removeQueries({ queryKey, type: 'inactive' });
   // Invalidation would reuse a first read that is still running, and that read may predate the write.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  void queryClient.cancelQueries({ queryKey });
+  void queryClient.invalidateQueries({ queryKey });
 }

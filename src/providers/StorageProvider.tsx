@@ -37,7 +37,7 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactEle
       restoreSession(services.api),
     ]);
     const database = await openDatabase(services.sqlDriver);
-    database.subscribeToCommits(() => void refreshLocalQueries(queryClient));
+    database.subscribeToCommits(() => refreshLocalQueries(queryClient));
     return database;
   }
 

@@ -43,5 +43,5 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: 8 },
+  value: { flex: 1, marginVertical: 8 },
 });
