@@ -1,0 +1,1 @@
+export { PlantDoctorScreen as default } from '@/screens/plantDoctor/PlantDoctorScreen';

@@ -1,0 +1,1 @@
+export { PhotoEstimateScreen as default } from '@/screens/photoEstimate/PhotoEstimateScreen';
