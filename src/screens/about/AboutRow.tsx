@@ -5,5 +5,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
 
 export function AboutRow(): ReactElement {
-  return <Row icon={Info} title="About Overtop" subtitle="Version and credits" onPress={() => router.navigate('/about')} />;
+  return (
+    <Row icon={Info} title="About Overtop" subtitle="Version and credits" onPress={() => router.navigate('/about')} />
+  );
 }

@@ -14,14 +14,21 @@ interface CreditGroup {
 export const CREDIT_GROUPS: CreditGroup[] = [
   {
     title: 'Weight charts',
-    description: 'Estimates follow the growers’ own over-the-top charts. Overtop is not affiliated with their publisher.',
-    credits: [{ title: 'Great Pumpkin Commonwealth', attribution: 'The 2025 and 2017 charts', url: 'https://gpc1.org' }],
+    description:
+      'Estimates follow the growers’ own over-the-top charts. Overtop is not affiliated with their publisher.',
+    credits: [
+      { title: 'Great Pumpkin Commonwealth', attribution: 'The 2025 and 2017 charts', url: 'https://gpc1.org' },
+    ],
   },
   {
     title: 'Photo estimate',
     description: 'This model finds the pumpkin’s outline.',
     credits: [
-      { title: 'U²-Net', attribution: 'Xuebin Qin and others. Apache-2.0', url: 'https://github.com/xuebinqin/U-2-Net' },
+      {
+        title: 'U²-Net',
+        attribution: 'Xuebin Qin and others. Apache-2.0',
+        url: 'https://github.com/xuebinqin/U-2-Net',
+      },
     ],
   },
   {
@@ -45,7 +52,8 @@ export const CREDIT_GROUPS: CreditGroup[] = [
       },
       {
         title: 'PlantDoc',
-        attribution: 'Davinder Singh, Naman Jain, Pranjali Jain, Pratik Kayal, Sudhakar Kumawat, Nipun Batra. CC BY 4.0',
+        attribution:
+          'Davinder Singh, Naman Jain, Pranjali Jain, Pratik Kayal, Sudhakar Kumawat, Nipun Batra. CC BY 4.0',
         url: 'https://github.com/pratikkayal/PlantDoc-Dataset',
       },
       {

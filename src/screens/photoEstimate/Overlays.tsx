@@ -28,7 +28,12 @@ export function PolygonOverlay({ layout, points }: OverlayProps & { points: Poin
   const polygonPath = `M${vertices.join('L')}Z`;
   return (
     <Overlay layout={layout}>
-      <Path d={`M0 0H${width}V${height}H0Z${polygonPath}`} fillRule="evenodd" fill={CANVAS_COLORS.page} opacity={0.45} />
+      <Path
+        d={`M0 0H${width}V${height}H0Z${polygonPath}`}
+        fillRule="evenodd"
+        fill={CANVAS_COLORS.page}
+        opacity={0.45}
+      />
       <Path d={polygonPath} fill="none" stroke={CANVAS_COLORS.text} strokeWidth={2} strokeLinejoin="round" />
     </Overlay>
   );

@@ -57,7 +57,9 @@ function PhotoEstimateFlow(history: PumpkinHistory): ReactElement {
           views={views}
           lengthText={lengthText}
           onChangeLengthText={setLengthText}
-          onSubmit={(referenceLengthIn) => request.send({ sideView, endView, referenceLengthIn, ssToStRatio, formulaId })}
+          onSubmit={(referenceLengthIn) =>
+            request.send({ sideView, endView, referenceLengthIn, ssToStRatio, formulaId })
+          }
         />
       ) : (
         <Guide isPicking={views.isPicking} onPick={(source) => views.pickPhoto('sideView', source)} />

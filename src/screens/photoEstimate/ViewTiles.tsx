@@ -50,7 +50,12 @@ function ViewTile({ views, viewName, photo }: ViewTileProps): ReactElement {
   }
 
   return (
-    <Touchable aria-label={`Edit ${label.toLowerCase()}`} disabled={views.isPicking} onPress={chooseAction} style={styles.tile}>
+    <Touchable
+      aria-label={`Edit ${label.toLowerCase()}`}
+      disabled={views.isPicking}
+      onPress={chooseAction}
+      style={styles.tile}
+    >
       <PhotoCanvas photo={photo.picked} label={label} focusBox={focusBox} style={styles.canvas}>
         {(layout) => (
           <>

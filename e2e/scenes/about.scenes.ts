@@ -1,0 +1,3 @@
+import { defineScene } from '../support/scene';
+
+defineScene('about', (device) => device.launchApp('/about'));
