@@ -18,6 +18,7 @@ import { UpcomingTasksSection } from '@/screens/calendar/UpcomingTasksSection';
 import { RecentEntriesSection } from '@/screens/journal/RecentEntriesSection';
 import { MilestonesSection } from '@/screens/milestones/MilestonesSection';
 import { PhotosSection } from '@/screens/photos/PhotosSection';
+import { PlantDoctorCard } from '@/screens/plantDoctor/PlantDoctorCard';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { PumpkinsSection } from './PumpkinsSection';
@@ -35,6 +36,7 @@ function PlantDetail({ plant, pumpkins }: PlantSummary): ReactElement {
       <ScrollBody>
         <LeaderHero pumpkins={pumpkins} groupName="this vine" />
         <PumpkinsSection plant={plant} pumpkins={pumpkins} />
+        <PlantDoctorCard plantId={plant.id} />
         <UpcomingTasksSection plantId={plant.id} />
         <PhotosSection plantId={plant.id} />
         <RecentEntriesSection plantId={plant.id} />

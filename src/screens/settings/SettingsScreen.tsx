@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { AboutRow } from '@/screens/about/AboutRow';
 import { AccountSection } from '@/screens/account/AccountSection';
 import { BackupCard } from '@/screens/account/BackupCard';
 import { NotificationsSection } from '@/screens/calendar/NotificationsSection';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         <AppearanceSection />
         <TransferSection />
         <AccountSection />
+        <AboutRow />
       </ScrollBody>
     </Screen>
   );
