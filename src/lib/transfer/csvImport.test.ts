@@ -81,6 +81,12 @@ it('keeps one name in two seasons apart', async () => {
   expect(pumpkins.map(({ status }) => status).sort()).toEqual(['growing', 'picked']);
 });
 
+it('takes the season from the dates when a year column is far from them', async () => {
+  await importText(`${HEADER},Year\nP1,2026-08-05,150,100,90,2019`);
+
+  expect(await listRecords(database, 'plant')).toMatchObject([{ seasonYear: 2026 }]);
+});
+
 it('puts pumpkins with the same plant name on one plant', async () => {
   await importText(`${HEADER},Plant\nP1,2026-08-05,150,100,90,North\nP2,2026-08-05,90,60,60,north`);
 

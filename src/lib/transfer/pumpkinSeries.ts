@@ -19,6 +19,12 @@ export interface PumpkinSeries extends Pick<
   rows: MeasurementRow[];
 }
 
+/** A "Year" column far from the row's date holds something else, such as the seed's year. */
+function getSeasonYear({ seasonYear, pollinationDate, date }: MeasurementRow): number {
+  const dateYear = getYear(pollinationDate ?? date);
+  return seasonYear !== null && Math.abs(seasonYear - dateYear) <= 1 ? seasonYear : dateYear;
+}
+
 /** Returns the pumpkins in the order of their first measurement. */
 export function listPumpkinSeries(rows: MeasurementRow[]): PumpkinSeries[] {
   const seriesList: PumpkinSeries[] = [];
@@ -37,7 +43,7 @@ export function listPumpkinSeries(rows: MeasurementRow[]): PumpkinSeries[] {
       pumpkinLabel,
       plantName,
       pollinationDate,
-      seasonYear: row.seasonYear ?? getYear(pollinationDate ?? date),
+      seasonYear: getSeasonYear(row),
       firstDate: date,
       rows: [row],
     };

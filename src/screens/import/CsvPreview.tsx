@@ -4,14 +4,13 @@ import { QueryFallback } from '@/components/layout/QueryFallback';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { countCsvWrites, countRows, isSeriesSettled, type SeriesPlan } from '@/lib/transfer/csvImportPlan';
 import { loadGardenIndex, type GardenIndex } from '@/lib/transfer/gardenIndex';
 
-import { CsvQuestions } from './CsvQuestions';
+import { CsvQuestions, QuestionsHeading } from './CsvQuestions';
 import { AnotherFileButton, UnusableFileState } from './ImportStates';
 import { PagedItems } from './PagedItems';
 import { ConflictCard, PreviewHero, ProblemSection } from './PreviewParts';
@@ -71,14 +70,7 @@ function CsvReview({ text, garden, actions }: CsvPreviewProps & { garden: Garden
   return (
     <ScrollBody footer={<Confirmation csvImport={csvImport} replacesConflicts={replacesConflicts} actions={actions} />}>
       {hasOpenQuestions ? (
-        <>
-          <Text role="heading" variant="headline">
-            A quick check first
-          </Text>
-          <Text color="secondaryText">
-            This file can be read in more than one way, and only you know which is right.
-          </Text>
-        </>
+        <QuestionsHeading />
       ) : (
         <PreviewHero
           noun="measurement"

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChipField } from '@/components/forms/ChipField';
 import { SelectField } from '@/components/forms/SelectField';
 import { Card } from '@/components/ui/Card';
 import { listOptions, type Option } from '@/components/ui/option';
+import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import { quoteCell } from '@/lib/domain/csv/cellText';
@@ -97,6 +98,17 @@ function ColumnQuestion({ columnRole, columns, answers, onAnswer }: ColumnQuesti
   );
 }
 
+export function QuestionsHeading(): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="headline">
+        A quick check
+      </Text>
+      <Text color="secondaryText">This file can be read in more than one way. Tell Overtop which is right.</Text>
+    </View>
+  );
+}
+
 export function CsvQuestions({ questions, columns, ...answerProps }: CsvQuestionsProps): ReactElement | null {
   function renderQuestion(question: CsvQuestion): ReactElement {
     switch (question.topic) {
@@ -115,5 +127,7 @@ export function CsvQuestions({ questions, columns, ...answerProps }: CsvQuestion
 }
 
 const styles = StyleSheet.create({
+  // As tall as the hero that replaces it, so that the questions stay in place when the last one is answered.
+  heading: { minHeight: 134, justifyContent: 'center', gap: 8 },
   card: { gap: 16 },
 });

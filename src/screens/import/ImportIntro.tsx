@@ -22,14 +22,10 @@ export function ImportIntro({ actions }: { actions: ImportActions }): ReactEleme
       <Text role="heading" variant="headline">
         Bring your seasons in
       </Text>
-      <Text color="secondaryText">You see what will be added before anything is saved.</Text>
+      <Text color="secondaryText">You get a preview before anything is saved.</Text>
       <List>
-        <Row
-          icon={Sheet}
-          title="Your own spreadsheet"
-          subtitle="Saved as CSV, with a date, CC, SS and ST in each row"
-        />
-        <Row icon={Globe} title="PumpkinPal" subtitle="Its export of one pumpkin, or of all of them" />
+        <Row icon={Sheet} title="Your own spreadsheet" subtitle="Saved as CSV, with date, CC, SS and ST" />
+        <Row icon={Globe} title="PumpkinPal" subtitle="Its export of one pumpkin, or all" />
         <Row icon={ArchiveRestore} title="An Overtop export" subtitle="A JSON backup, or the measurements CSV" />
       </List>
     </ScrollBody>

@@ -41,7 +41,7 @@ export function ImportedState({ summary, actions }: { summary: string; actions: 
       <EmptyState
         artwork={<IconArtwork icon={Check} />}
         title={`${summary} imported`}
-        message="Importing the same file again adds nothing, so you can keep using it."
+        message="All saved on this phone. Import the file again later, and only what is new is added."
       >
         <Button label="See your garden" onPress={() => router.dismissTo('/')} />
         <AnotherFileButton actions={actions} variant="secondary" />

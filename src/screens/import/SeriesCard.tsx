@@ -12,10 +12,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { calculateOttIn } from '@/lib/domain/estimate';
 import { MAX_PUMPKIN_LABEL_LENGTH } from '@/lib/domain/limits';
 import { joinDetails } from '@/lib/format/text';
+import { sortByDate } from '@/lib/transfer/collections';
 import type { SeriesChoice, SeriesPlan } from '@/lib/transfer/csvImportPlan';
 import { listNearbyPlants, NEW_PLANT_DESTINATION, type Destination } from '@/lib/transfer/destinations';
 import type { GardenIndex } from '@/lib/transfer/gardenIndex';
-import type { PumpkinSeries } from '@/lib/transfer/pumpkinSeries';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 interface SeriesCardProps {
@@ -46,12 +46,14 @@ function listDestinationOptions({ series, storedPumpkin }: SeriesPlan, garden: G
 }
 
 /** The dates and the last weight, which show at a glance whether the date order and the unit are right. */
-function SeriesRange({ series }: { series: PumpkinSeries }): ReactElement | null {
+function SeriesRange({ plan }: { plan: SeriesPlan }): ReactElement | null {
   const { formatDate, formatMonthAndDay, formatWeight, weightUnit } = useFormatter();
   const formulaId = useSettingsStore((settings) => settings.formulaId);
-  const lastRow = series.rows.at(-1);
-  if (!lastRow) return null;
-  const startText = series.rows.length > 1 ? `${formatMonthAndDay(series.firstDate)} to ` : '';
+  const rows = sortByDate([...plan.added, ...plan.conflicting, ...plan.unchanged]);
+  const [firstRow] = rows;
+  const lastRow = rows.at(-1);
+  if (!firstRow || !lastRow) return null;
+  const startText = rows.length > 1 ? `${formatMonthAndDay(firstRow.date)} to ` : '';
   const weightText = `${formatWeight(estimateWeightLb(calculateOttIn(lastRow), formulaId))} ${weightUnit}`;
   return (
     <Text variant="caption" color="secondaryText">
@@ -80,7 +82,7 @@ export function SeriesCard({ plan, garden, choice, onChoose }: SeriesCardProps):
             {label || storedPumpkin?.label || 'Unnamed pumpkin'}
           </Text>
           <Text color="accentText">{countsText}</Text>
-          <SeriesRange series={series} />
+          <SeriesRange plan={plan} />
         </View>
         <PumpkinArtwork width={64} />
       </View>
