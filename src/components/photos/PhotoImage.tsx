@@ -55,5 +55,5 @@ export function PhotoImage({ photo, isLarge, ...imageOptions }: PhotoImageProps)
 }
 
 const styles = StyleSheet.create({
-  missing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 12 },
+  missing: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 20 },
 });

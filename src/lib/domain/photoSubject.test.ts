@@ -47,14 +47,14 @@ describe('findPhotoSubject', () => {
 });
 
 describe('calculatePhotoDifference', () => {
-  it('gives the days and the gain between two photos of one pumpkin', () => {
+  it('spreads the gain over the days between the measurements', () => {
     const difference = calculatePhotoDifference(
-      buildPhotoOn('2026-07-20', bertha),
+      buildPhotoOn('2026-07-26', bertha),
       buildPhotoOn('2026-08-05', bertha),
       pumpkins,
     );
 
-    expect(difference).toEqual({ dayCount: 16, gainLb: 450 });
+    expect(difference).toMatchObject({ dayCount: 10, growth: { dayCount: 16, gainLb: 450, dailyGainLb: 28.125 } });
   });
 
   it('gives no gain between two pumpkins', () => {
@@ -64,7 +64,7 @@ describe('calculatePhotoDifference', () => {
       pumpkins,
     );
 
-    expect(difference.gainLb).toBeNull();
+    expect(difference.growth).toBeNull();
   });
 
   it('gives no gain when nothing was measured between the photos', () => {
@@ -74,6 +74,6 @@ describe('calculatePhotoDifference', () => {
       pumpkins,
     );
 
-    expect(difference.gainLb).toBeNull();
+    expect(difference.growth).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import { countDaysBetween } from './dates';
 import type { EstimatedMeasurement } from './estimate';
+import { calculateDailyGainLb } from './growth';
 import { getPhotoDate } from './photos';
 import { countDaysAfterPollination, rankPumpkins, summarizePumpkin } from './pumpkinSummary';
 import type { Photo, Pumpkin } from './records';
@@ -18,10 +19,18 @@ export interface PhotoSubject {
   measurement: EstimatedMeasurement | null;
 }
 
+/** The change between two measurements, whose dates may be before those of their photos. */
+export interface MeasuredGrowth {
+  dayCount: number;
+  gainLb: number;
+  dailyGainLb: number;
+  ottChangeIn: number;
+}
+
 export interface PhotoDifference {
   dayCount: number;
   /** Null unless the photos have different measurements of one pumpkin. */
-  gainLb: number | null;
+  growth: MeasuredGrowth | null;
 }
 
 /** A photo of the whole plant takes the pumpkin that led on its date. `pumpkins` are those of the photo's plant. */
@@ -43,10 +52,19 @@ export function findPhotoSubject(photo: Photo, pumpkins: MeasuredPumpkin[]): Pho
   return subjects.find(({ ageDays, measurement }) => ageDays !== null || measurement !== null) ?? null;
 }
 
+function calculateGrowth(first: EstimatedMeasurement, second: EstimatedMeasurement): MeasuredGrowth {
+  return {
+    dayCount: countDaysBetween(first.date, second.date),
+    gainLb: second.estWeightLb - first.estWeightLb,
+    dailyGainLb: calculateDailyGainLb(first, second),
+    ottChangeIn: second.ottIn - first.ottIn,
+  };
+}
+
 export function calculatePhotoDifference(earlier: Photo, later: Photo, pumpkins: MeasuredPumpkin[]): PhotoDifference {
   const dayCount = countDaysBetween(getPhotoDate(earlier), getPhotoDate(later));
   const first = findPhotoSubject(earlier, pumpkins)?.measurement;
   const second = findPhotoSubject(later, pumpkins)?.measurement;
   const isComparable = first && second && first.id !== second.id && first.pumpkinId === second.pumpkinId;
-  return { dayCount, gainLb: isComparable ? second.estWeightLb - first.estWeightLb : null };
+  return { dayCount, growth: isComparable ? calculateGrowth(first, second) : null };
 }

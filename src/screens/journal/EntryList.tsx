@@ -54,7 +54,7 @@ export function EntryList({ plantId, plantFilter }: EntryListProps): ReactElemen
     if (searchText.trim() !== '') {
       return (
         <EmptyState artwork={null} title="Nothing found" message="No entry has all of those words.">
-          <Button label="Show all entries" variant="secondary" onPress={() => setSearchText('')} />
+          <Button label="Clear the search" variant="secondary" onPress={() => setSearchText('')} />
         </EmptyState>
       );
     }

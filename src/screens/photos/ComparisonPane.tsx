@@ -71,7 +71,7 @@ const useStyles = createStylesHook((colors) =>
       paddingHorizontal: 12,
       backgroundColor: colors.card,
     },
-    caption: { paddingHorizontal: 4 },
+    caption: { paddingHorizontal: 8 },
     inlineCaption: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 12 },
     details: { flexShrink: 1 },
   }),

@@ -28,13 +28,22 @@ import { PhotoCollectionLoader } from './PhotoCollectionLoader';
 import { PhotoStrip } from './PhotoStrip';
 import { selectComparedPhotos } from './selectComparedPhotos';
 
-function DifferenceHero({ dayCount, gainLb }: PhotoDifference): ReactElement {
-  const { formatCount, formatGain, formatNumber, weightUnit } = useFormatter();
-  if (gainLb === null) {
+function DifferenceHero({ dayCount, growth }: PhotoDifference): ReactElement {
+  const { formatCount, formatGain, formatLengthChange, formatNumber, lengthUnit, weightUnit } = useFormatter();
+  if (!growth) {
     return <Hero value={dayCount} formatValue={formatNumber} unit={pluralizeNoun(dayCount, 'day')} caption="apart" />;
   }
   return (
-    <Hero value={gainLb} formatValue={formatGain} unit={weightUnit} caption={`in ${formatCount(dayCount, 'day')}`} />
+    <Hero
+      value={growth.gainLb}
+      formatValue={formatGain}
+      unit={weightUnit}
+      caption={`in ${formatCount(growth.dayCount, 'day')}`}
+      facts={[
+        { label: 'Daily gain', value: `${formatGain(growth.dailyGainLb)} ${weightUnit}`, isAccented: true },
+        { label: 'OTT', value: `${formatLengthChange(growth.ottChangeIn)} ${lengthUnit}` },
+      ]}
+    />
   );
 }
 
@@ -87,14 +96,16 @@ function Comparison({ collection }: { collection: PhotoCollection }): ReactEleme
       </ScreenHeader>
       <View style={[styles.body, { paddingBottom }]}>
         <DifferenceHero {...calculatePhotoDifference(earlier, later, collection.pumpkins)} />
-        <View style={[styles.panes, !isStacked && styles.sideBySide]}>
-          {panes.map((pane) => (
-            <ComparisonPane key={pane.photo.id} {...pane} collection={collection} isStacked={isStacked} />
-          ))}
+        <View style={styles.centered}>
+          <View style={[styles.panes, !isStacked && styles.sideBySide]}>
+            {panes.map((pane) => (
+              <ComparisonPane key={pane.photo.id} {...pane} collection={collection} isStacked={isStacked} />
+            ))}
+          </View>
         </View>
         {!isStacked && (
           <Text variant="caption" color="secondaryText" align="center">
-            Drag or pinch a photo to line them up.
+            Drag or pinch the photos to line them up.
           </Text>
         )}
       </View>
@@ -108,7 +119,8 @@ export function ComparisonScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 12, paddingHorizontal: PAGE_MARGIN },
+  centered: { flex: 1, justifyContent: 'center' },
   panes: { flex: 1, gap: 8 },
-  // Taller panes would crop most of each photo's width.
-  sideBySide: { flexDirection: 'row', maxHeight: 300 },
+  // The panes reach into the margins, and stay short enough to show most of each photo's width.
+  sideBySide: { flexDirection: 'row', maxHeight: 380, marginHorizontal: -8 },
 });

@@ -77,6 +77,7 @@ function Gallery({ collection }: { collection: PhotoCollection }): ReactElement 
             <Button label="Add photo" icon={Plus} isPending={addAction.isPending} onPress={addAction.run} />
           </EmptyState>
         }
+        contentContainerStyle={styles.content}
         columnWrapperStyle={styles.row}
       />
     </Screen>
@@ -88,5 +89,6 @@ export function GalleryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: 8 },
   row: { gap: COLUMN_GAP, paddingTop: 12 },
 });
