@@ -85,7 +85,7 @@ export function PhotosField({
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    compact: { alignSelf: 'center' },
+    compact: { alignSelf: 'center', backgroundColor: 'transparent' },
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     removeTarget: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: 4 },
     removeMark: { padding: 5, borderRadius: RADII.capsule, backgroundColor: colors.card },

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
 import { Screen } from '@/components/layout/Screen';
@@ -55,15 +55,17 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
           activeDimension={activeDimension}
           onActivate={setActiveDimension}
         />
-        <Text variant="caption" color="secondaryText" align="center">
-          {TAPE_HINTS[activeDimension]}
-          {'\n'}Slide a tape, or tap a number to type it.
-        </Text>
-        <PhotosField
-          context={{ plantId: history.plant.id, pumpkinId: history.pumpkin.id }}
-          isCompact
-          {...photosField}
-        />
+        <View style={photosField.value.length > 0 && styles.spaced}>
+          <Text variant="caption" color="secondaryText" align="center">
+            {TAPE_HINTS[activeDimension]}
+            {'\n'}Slide a tape, or tap a number to type it.
+          </Text>
+          <PhotosField
+            context={{ plantId: history.plant.id, pumpkinId: history.pumpkin.id }}
+            isCompact
+            {...photosField}
+          />
+        </View>
         {edited && (
           <TextButton label="Delete measurement" color="destructive" onPress={() => deleteAction.run(edited)} />
         )}
@@ -78,5 +80,6 @@ export function MeasurementScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  spaced: { gap: 12 },
   rows: { gap: 20, paddingTop: 12 },
 });
