@@ -52,6 +52,11 @@ async function launchWithLeaderboard(
   await launchWithCachedPro(device, url, { ...options, account: await createAccount({ isPro: true }) });
 }
 
+defineScene('competition-in-garden', async (device) => {
+  await launchWithCachedPro(device, '/', { ...proGarden, records: { ...proGarden.records, measurement: [] } });
+  await device.getText(/^In 52 days/).waitFor();
+});
+
 defineScene('competitions-empty', (device) => launchWithCachedPro(device, '/competitions'));
 
 defineScene('competitions-filled', (device) => launchWithCachedPro(device, '/competitions', proGarden));

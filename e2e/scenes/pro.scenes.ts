@@ -42,11 +42,17 @@ defineScene('pro-offline', async (device) => {
   await device.getText(/You are offline/).waitFor();
 });
 
-defineScene('pro-unlocked', (device) => launchWithCachedPro(device, '/pro', proGarden));
+defineScene('pro-unlocked', async (device) => {
+  await launchWithCachedPro(device, '/pro', proGarden);
+  await device.getText('Next in 52 days').waitFor();
+});
 
 defineScene('expenses-empty', (device) => launchWithCachedPro(device, '/expenses'));
 
-defineScene('expenses-filled', (device) => launchWithCachedPro(device, '/expenses', proGarden));
+defineScene('expenses-filled', async (device) => {
+  await launchWithCachedPro(device, '/expenses', proGarden);
+  await device.getText('Per lb grown').waitFor();
+});
 
 defineScene('expenses-currencies', (device) => {
   const expense = [

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -19,10 +20,16 @@ export function ProOffer({ exitButton }: { exitButton?: ExitButton }): ReactElem
         <ProStatement text={'Pay once.\nGrow for life.'} />
         <List>
           {Object.values(PRO_FEATURES).map((feature) => (
-            <Row key={feature.title} accessible {...feature} />
+            <View key={feature.title} style={styles.compactRow}>
+              <Row accessible {...feature} />
+            </View>
           ))}
         </List>
       </ScrollBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  compactRow: { marginVertical: -2 },
+});

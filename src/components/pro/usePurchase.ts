@@ -27,7 +27,7 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'unlocked' | 'alreadyPro'> | 'off
   },
   serverUnreachable: {
     tone: 'error',
-    message: 'Could not reach Overtop, so you have not been charged. Check your connection and try again.',
+    message: 'Could not reach Overtop. Check your connection and try again.',
   },
   unverified: {
     tone: 'warning',

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { usePublishedEntries } from '@/hooks/usePublishedEntries';
+import { useToday } from '@/hooks/useToday';
 import { findPublishedEntry } from '@/lib/domain/leaderboard';
 import { getScaleWeightLb, summarizePumpkin } from '@/lib/domain/pumpkinSummary';
 import type { Competition, Pumpkin } from '@/lib/domain/records';
@@ -26,6 +27,7 @@ import { useWithdrawal } from '@/screens/leaderboard/useWithdrawal';
 function EntrantAction({ competition, pumpkin }: { competition: Competition; pumpkin: Pumpkin }): ReactElement {
   const entry = findPublishedEntry(usePublishedEntries(), pumpkin);
   const withdrawal = useWithdrawal();
+  const isUpcoming = competition.date > useToday();
 
   if (entry) {
     return (
@@ -52,6 +54,7 @@ function EntrantAction({ competition, pumpkin }: { competition: Competition; pum
       label={label}
       aria-label={`${label}: ${pumpkin.label}`}
       icon={icon}
+      variant={isUpcoming ? 'secondary' : 'primary'}
       isCompact
       onPress={() => router.navigate(`/pumpkins/${pumpkin.id}/${path}`)}
     />

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 
 import { IconArtwork } from '@/components/illustrations/IconArtwork';
 import { ListBody } from '@/components/layout/ListBody';
+import { PinnedFooter } from '@/components/layout/PinnedFooter';
 import { QueryFallback } from '@/components/layout/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
 import { SeasonSelector } from '@/components/SeasonSelector';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -25,8 +25,8 @@ import { ExpenseSummary } from './ExpenseSummary';
 import { useMoneyFormatter } from './useMoney';
 import { useSeasonExpenses } from './useSeasonExpenses';
 
-function openExpenseForm(): void {
-  router.navigate('/expenses/new');
+function AddExpenseButton(): ReactElement {
+  return <Button label="Add expense" icon={Plus} onPress={() => router.navigate('/expenses/new')} />;
 }
 
 function EmptyExpenses({ seasonYear }: { seasonYear: number }): ReactElement {
@@ -36,7 +36,7 @@ function EmptyExpenses({ seasonYear }: { seasonYear: number }): ReactElement {
       title={`No expenses in ${seasonYear}`}
       message="Note what you spend on seed, feed and gear, and see what your giant cost to grow."
     >
-      <Button label="Add expense" icon={Plus} onPress={openExpenseForm} />
+      <AddExpenseButton />
     </EmptyState>
   );
 }
@@ -66,7 +66,6 @@ export function ExpensesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Expenses" exitButton="back">
         <SeasonSelector />
-        <IconButton icon={Plus} label="New expense" onPress={openExpenseForm} />
       </ScreenHeader>
       <ListBody
         data={query.data}
@@ -76,6 +75,11 @@ export function ExpensesScreen(): ReactElement {
           query.data ? <EmptyExpenses seasonYear={seasonYear} /> : <QueryFallback query={query} skeleton="cards" />
         }
       />
+      {Boolean(query.data?.length) && (
+        <PinnedFooter>
+          <AddExpenseButton />
+        </PinnedFooter>
+      )}
     </Screen>
   );
 }

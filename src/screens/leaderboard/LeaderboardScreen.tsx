@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListBody } from '@/components/layout/ListBody';
+import { PinnedFooter } from '@/components/layout/PinnedFooter';
 import { Screen } from '@/components/layout/Screen';
-import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { SeasonSelector } from '@/components/SeasonSelector';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 import { useSelectedSeason } from '@/hooks/useSeason';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { PAGE_MARGIN, RADII } from '@/theme/tokens';
+import { RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
 
 import { EntryRow } from './EntryRow';
@@ -20,7 +20,6 @@ import { useLeaderboard } from './useLeaderboard';
 
 function SeasonLeaderboard({ season }: { season: number }): ReactElement {
   const styles = useStyles();
-  const paddingBottom = useBottomPadding();
   const requireAccount = useRequireAccount();
   const [event, setEvent] = useState<string>();
   const leaderboard = useLeaderboard({ season, event });
@@ -49,9 +48,9 @@ function SeasonLeaderboard({ season }: { season: number }): ReactElement {
         ListFooterComponent={<NextPageFooter {...leaderboard} />}
       />
       {unloadedOwnEntry && (
-        <View style={[styles.pinnedEntry, { paddingBottom }]}>
+        <PinnedFooter>
           <EntryRow entry={unloadedOwnEntry} showsEvent={showsEvent} />
-        </View>
+        </PinnedFooter>
       )}
     </>
   );
@@ -79,6 +78,5 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.pageControl,
       opacity: 0.6,
     },
-    pinnedEntry: { paddingTop: 8, paddingHorizontal: PAGE_MARGIN },
   }),
 );

@@ -52,6 +52,17 @@ export function EmptyLeaderboard({ leaderboard: { firstPage, error }, onRetry }:
     );
   }
   if (!error) return <Skeleton shape="rows" />;
+  if (hasErrorCode(error, 'unauthorized')) {
+    return (
+      <EmptyState
+        artwork={<IconArtwork icon={Medal} />}
+        title="You are signed out"
+        message="Sign in to see how your giant ranks among other growers' results."
+      >
+        <Button label="Sign in" onPress={onRetry} />
+      </EmptyState>
+    );
+  }
   return <ErrorState message={describeApiError(error, ['pro_required'])} onRetry={onRetry} />;
 }
 

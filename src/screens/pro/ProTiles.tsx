@@ -61,7 +61,7 @@ export function ProTiles(): ReactElement {
     seeds.length > 0 ? `${formatter.formatNumber(sumSeedQuantities(seeds))} on hand` : 'Your seed box';
   const competitionsCaption = nextWeighOff
     ? `Next ${describeCountdown(nextWeighOff.dayCount, formatter)}`
-    : 'Plan a weigh-off';
+    : 'Your weigh-offs';
   return (
     <View style={styles.grid}>
       <TileRow>
