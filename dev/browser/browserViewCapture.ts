@@ -4,7 +4,8 @@ import type { ViewCapture } from '@/lib/platform/viewCapture';
 
 /** html2canvas, which view-shot uses in a browser, ignores object-fit and supports background-size. */
 function copyImageToBackground(image: HTMLImageElement): void {
-  image.parentElement?.style.setProperty('background', `url("${image.src}") center / cover no-repeat`);
+  if (!(image.offsetParent instanceof HTMLElement)) return;
+  image.offsetParent.style.background = `url("${image.src}") center / cover no-repeat`;
   image.setAttribute('data-html2canvas-ignore', 'true');
 }
 

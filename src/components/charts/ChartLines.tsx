@@ -32,13 +32,15 @@ export function ChartLines({ data, scale }: ChartLayerProps): ReactElement {
   const getSeriesColor = useSeriesColor();
   const columnCount = Math.min(scale.endDay - scale.startDay, MAX_COLUMN_COUNT);
 
-  // Later sets are drawn over earlier ones.
-  const dataSets: DataSet[] = data.comparedSeries.map(({ line }, index) => ({
-    ...resampleLine(line, scale, columnCount),
-    color: getSeriesColor(index + 1),
-    thickness: 2,
-  }));
-  dataSets.push({ ...resampleLine(data.mainSeries.line, scale, columnCount), areaChart: true });
+  // LineChart loses the fill of a set that follows one without a fill, so mainSeries is first.
+  const dataSets: DataSet[] = [
+    { ...resampleLine(data.mainSeries.line, scale, columnCount), areaChart: true, zIndex: 2 },
+    ...data.comparedSeries.map(({ line }, index) => ({
+      ...resampleLine(line, scale, columnCount),
+      color: getSeriesColor(index + 1),
+      thickness: 2,
+    })),
+  ];
   if (data.forecast) {
     dataSets.push({ ...resampleLine(data.forecast.line, scale, columnCount), strokeDashArray: [0.5, 7] });
   }

@@ -9,7 +9,7 @@ const VERTICAL_OFFSETS = [-20, 4, -38, 22, -56, 40];
 /** Covering another label costs more than covering any number of line points. */
 const LABEL_OVERLAP_COST = 10_000;
 /** In line points for each step down the order of preference. A distant label would seem to name another line. */
-const PREFERENCE_COST = 5;
+const PREFERENCE_COST = 2;
 
 export interface LabelRequest {
   anchor: Point;
