@@ -34,7 +34,7 @@ export interface DayCellOptions {
 
 export const DayCellContext = createContext<DayCellOptions | null>(null);
 
-/** A short phone gets lower cells, which leaves room for the day's first task under the grid. */
+/** A short phone gets lower cells, so that the day list starts in view under a six-week month. */
 export function useDayCellHeight(): number {
   return useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT ? MIN_TARGET_SIZE : DAY_CELL_HEIGHT;
 }

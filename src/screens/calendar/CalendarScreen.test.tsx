@@ -109,6 +109,14 @@ describe('a planned weigh-off', () => {
     expect(screen.getByLabelText('Saturday, October 3, 2026, Weigh-off')).toBeOnTheScreen();
   });
 
+  it('opens from the list of its day', async () => {
+    await renderApp('/calendar?date=2026-10-03', options);
+
+    await pressControl(/^Valley Harvest Fair/);
+
+    expect(screen).toHavePathname(`/competitions/${options.records.competition[0].id}`);
+  });
+
   it('shows its countdown', async () => {
     await renderApp('/calendar', options);
 
