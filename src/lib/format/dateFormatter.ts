@@ -25,8 +25,19 @@ export interface DateFormatter {
 /** uses24HourClock is the phone's setting, or null to follow the locale. */
 export function createDateFormatter(locale: string, today: LocalDate, uses24HourClock: boolean | null): DateFormatter {
   function createFormatFunction(options: Intl.DateTimeFormatOptions): (isoText: string) => string {
-    const format = new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', numberingSystem: 'latn' });
-    return (isoText) => format.format(parseISO(isoText));
+    const format = new Intl.DateTimeFormat(locale, {
+      ...options,
+      calendar: 'gregory',
+      numberingSystem: 'latn',
+      timeZone: 'UTC',
+    });
+    return (isoText) => {
+      // A format keeps the time zone of its creation when the phone's changes, so it gets the wall-clock time as UTC.
+      const time = parseISO(isoText);
+      return format.format(
+        Date.UTC(time.getFullYear(), time.getMonth(), time.getDate(), time.getHours(), time.getMinutes()),
+      );
+    };
   }
 
   const formatMonthAndDay = createFormatFunction({ month: 'short', day: 'numeric' });

@@ -49,3 +49,12 @@ it.each([
 it("follows the phone's 24-hour setting", () => {
   expect(buildFormatter({ uses24HourClock: true }).formatTime('2026-08-11T18:30')).toBe('18:30');
 });
+
+it('shows the same date after the phone changes its time zone', () => {
+  setTimeZone('America/Denver');
+  const { formatDate } = buildFormatter();
+
+  setTimeZone('America/New_York');
+
+  expect(formatDate('2026-08-05')).toBe('Aug 5');
+});
