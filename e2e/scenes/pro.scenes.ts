@@ -99,10 +99,12 @@ defineScene('seed-form-from-pumpkin', (device) =>
 defineScene('seed-picker', async (device) => {
   await launchWithCachedPro(device, '/plants/new', proGarden);
   await device.pressControl('Pick from inventory');
+  await device.getText('Your seeds').waitFor();
 });
 
 defineScene('seed-run-out-warning', async (device) => {
   await launchWithCachedPro(device, '/plants/new', proGarden);
   await device.pressControl('Pick from inventory');
   await device.pressControl(/^2145 McMullen/);
+  await device.getText(/none of this seed on hand/).waitFor();
 });

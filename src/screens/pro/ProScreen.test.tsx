@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ApiError, createResponseError } from '@/lib/api/apiError';
 import { createFakeBilling } from '@dev/fakes/fakeBilling';
+import { buildPlant, buildPumpkin } from '@dev/testing/builders';
 import { grantPro } from '@dev/testing/grantPro';
 import { PRO_ENTITLEMENT } from '@dev/testing/proEntitlement';
 import { pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
@@ -210,5 +211,28 @@ describe('at launch', () => {
     await renderFreeAccount();
 
     expect(screen.getByText(OFFER_TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('the unlocked hub', () => {
+  beforeEach(grantPro);
+
+  it('opens the chart of the chosen pumpkin', async () => {
+    const plant = buildPlant();
+    const pumpkins = ['P1', 'P2'].map((label) => buildPumpkin({ plantId: plant.id, label }));
+    await renderApp('/pro', { records: { plant: [plant], pumpkin: pumpkins } });
+
+    await pressControl(/^Growth charts/);
+    await pressControl(/^P2/);
+
+    expect(screen).toHavePathname(`/pumpkins/${pumpkins[1].id}/chart`);
+  });
+
+  it('says that the plant doctor needs a plant', async () => {
+    await renderApp('/pro');
+
+    await pressControl(/^Plant doctor/);
+
+    expect(screen.getByText('Add a plant in the Garden first.')).toBeOnTheScreen();
   });
 });

@@ -15,14 +15,25 @@ import type { Option } from '@/components/ui/option';
 import { Row } from '@/components/ui/Row';
 import { useSeasonPlants } from '@/hooks/usePlants';
 import { useSelectedSeason } from '@/hooks/useSeason';
+import type { PlantSummary } from '@/lib/domain/pumpkinSummary';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useIsPro } from '@/stores/entitlementStore';
 import { useAccount } from '@/stores/sessionStore';
 
 import { ProTiles } from './ProTiles';
 
-/** Opens a tool of one plant or pumpkin, and asks which when there are several. `options` have ids as values. */
-async function openTool(noun: 'plant' | 'pumpkin', options: Option<string>[], routeName: string): Promise<void> {
+type ToolSubject = 'plant' | 'pumpkin';
+
+function listSubjectOptions(noun: ToolSubject, plants: PlantSummary[]): Option<string>[] {
+  if (noun === 'plant') return plants.map(({ plant }) => ({ value: plant.id, label: plant.name }));
+  return plants.flatMap(({ plant, pumpkins }) =>
+    pumpkins.map(({ pumpkin }) => ({ value: pumpkin.id, label: pumpkin.label, description: plant.name })),
+  );
+}
+
+/** Returns the id of the only plant or pumpkin, and asks which when there are several. */
+async function chooseSubjectId(noun: ToolSubject, plants: PlantSummary[]): Promise<string | undefined> {
+  const options = listSubjectOptions(noun, plants);
   if (options.length === 0) {
     const isConfirmed = await requestConfirmation({
       title: `No ${noun}s this season`,
@@ -30,19 +41,20 @@ async function openTool(noun: 'plant' | 'pumpkin', options: Option<string>[], ro
       confirmLabel: 'Go to the Garden',
     });
     if (isConfirmed) router.navigate('/');
-    return;
+    return undefined;
   }
-  const id = options.length === 1 ? options[0]?.value : await requestChoice({ title: `Which ${noun}?`, options });
-  if (id !== undefined) router.navigate(`/${noun}s/${id}/${routeName}`);
+  return options.length === 1 ? options[0]?.value : requestChoice({ title: `Which ${noun}?`, options });
 }
 
 function UnlockedHub(): ReactElement {
   const isGuest = useAccount()?.email === null;
-  const { data: plants = [] } = useSeasonPlants(useSelectedSeason());
-  const plantOptions = plants.map(({ plant }) => ({ value: plant.id, label: plant.name }));
-  const pumpkinOptions = plants.flatMap(({ plant, pumpkins }) =>
-    pumpkins.map(({ pumpkin }) => ({ value: pumpkin.id, label: pumpkin.label, description: plant.name })),
-  );
+  const plantsQuery = useSeasonPlants(useSelectedSeason());
+
+  async function openTool(noun: ToolSubject, routeName: string): Promise<void> {
+    const id = await chooseSubjectId(noun, plantsQuery.data ?? (await plantsQuery.refetch()).data ?? []);
+    if (id !== undefined) router.navigate(`/${noun}s/${id}/${routeName}`);
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Pro" />
@@ -51,9 +63,9 @@ function UnlockedHub(): ReactElement {
         <ProTiles />
         <List>
           <Row {...PRO_FEATURES.export} onPress={() => router.navigate('/export')} />
-          <Row {...PRO_FEATURES.chart} onPress={() => openTool('pumpkin', pumpkinOptions, 'chart')} />
-          <Row {...PRO_FEATURES.photoEstimate} onPress={() => openTool('pumpkin', pumpkinOptions, 'photo-estimate')} />
-          <Row {...PRO_FEATURES.plantDoctor} onPress={() => openTool('plant', plantOptions, 'doctor')} />
+          <Row {...PRO_FEATURES.chart} onPress={() => openTool('pumpkin', 'chart')} />
+          <Row {...PRO_FEATURES.photoEstimate} onPress={() => openTool('pumpkin', 'photo-estimate')} />
+          <Row {...PRO_FEATURES.plantDoctor} onPress={() => openTool('plant', 'doctor')} />
         </List>
         {isGuest && <Notice message="Add an e-mail in Settings to have Pro and your garden on your other devices." />}
         <PurchaseButtons />

@@ -36,11 +36,12 @@ function toSeedOption(seed: Seed): Option<Seed> {
 /** A plant's seed label, typed or picked from the inventory. Typing drops the link to the inventory. */
 export function SeedLabelField({ seedLabel, seedId, onChange, error, isNewPlant }: SeedLabelFieldProps): ReactElement {
   const isPro = useIsPro();
-  const { data: seeds = [] } = useSeeds();
+  const query = useSeeds();
   const [initialSeedId] = useState(seedId);
-  const linkedSeed = seeds.find(({ id }) => id === seedId);
+  const linkedSeed = query.data?.find(({ id }) => id === seedId);
 
   async function pickSeed(): Promise<void> {
+    const seeds = query.data ?? (await query.refetch()).data ?? [];
     // The inventory's route shows the Pro offer or the way to add a first seed, whichever is missing.
     if (!isPro || seeds.length === 0) return router.navigate('/seeds');
     const seed = await requestSearchedChoice('Your seeds', {
