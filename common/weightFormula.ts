@@ -4,6 +4,9 @@ export type FormulaId = (typeof FORMULA_IDS)[number];
 
 export const DEFAULT_FORMULA_ID: FormulaId = 'gpc-2025';
 
+/** Eight in ten pumpkins weigh between these multiples of the default chart. */
+export const LIKELY_WEIGHT_RATIOS = { lower: 0.88, upper: 1.11 };
+
 /** weightLb = (logisticTerm + powerTerm + offsetLb) × scaleFactor */
 interface WeightFormula {
   /** (asymptote / (1 + coefficient × 2^(−ottIn / halvingLengthIn)))³ */
