@@ -49,9 +49,11 @@ async function buildFormData(form: MultipartForm, readImagePart: ReadImagePart):
 }
 
 /** The result has no `cause`, because an AxiosError holds the request's token and body. */
-function convertAxiosError({ code, response }: AxiosError, route: string): ApiError {
+function convertAxiosError({ code, response }: AxiosError, route: string, isPastDeadline: boolean): ApiError {
   if (code === AxiosError.ERR_CANCELED) return new ApiError('aborted', `${route} was aborted`);
-  if (code === AxiosError.ETIMEDOUT) return new ApiError('timeout', `${route} timed out`);
+  // React Native on Android reports an expired timeout as a network error.
+  const hasTimedOut = code === AxiosError.ETIMEDOUT || (isPastDeadline && !response?.status);
+  if (hasTimedOut) return new ApiError('timeout', `${route} timed out`);
   if (!response?.status) return new ApiError('offline', `${route} got no response`);
   const { data: body } = zErrorResponse.safeParse(response.data);
   if (body) return createResponseError(response.status, body.code, body.message);
@@ -71,6 +73,8 @@ export function createHttpTransport(baseUrl: string, readImagePart = createNativ
   });
 
   return async ({ method, path, query, body, form, isImageDownload, signal, accessToken }) => {
+    const timeoutMs = form || isImageDownload ? IMAGE_TIMEOUT_MS : TIMEOUT_MS;
+    const deadlineMs = Date.now() + timeoutMs;
     try {
       const response = await client.request({
         method,
@@ -79,12 +83,12 @@ export function createHttpTransport(baseUrl: string, readImagePart = createNativ
         data: form ? await buildFormData(form, readImagePart) : body,
         headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
         responseType: isImageDownload ? 'arraybuffer' : 'json',
-        timeout: form || isImageDownload ? IMAGE_TIMEOUT_MS : TIMEOUT_MS,
+        timeout: timeoutMs,
         signal,
       });
       return response.data;
     } catch (error) {
-      throw isAxiosError(error) ? convertAxiosError(error, `${method} ${path}`) : error;
+      throw isAxiosError(error) ? convertAxiosError(error, `${method} ${path}`, Date.now() >= deadlineMs) : error;
     }
   };
 }
