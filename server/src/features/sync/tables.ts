@@ -1,13 +1,14 @@
 import { bigint, index, jsonb, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { accounts } from '../auth/tables';
 import type { SyncRecord } from './recordSchemas';
 
 export const syncRecords = pgTable(
   'sync_records',
   {
-    ownerId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    /**
+     * An accounts.id. Every write locks that row first, so a foreign key would only repeat the check for each record,
+     * which takes a quarter of a push. `deleteAccountRows` deletes the records.
+     */
+    ownerId: uuid().notNull(),
     id: uuid().notNull(),
     /** Taken from accounts.lastSequenceNumber on every write. */
     sequenceNumber: bigint({ mode: 'number' }).notNull(),
