@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { runWithConnection } from '../src/database/connection';
+import { runWithAdvisoryLock, runWithConnection } from '../src/database/connection';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 
@@ -14,6 +14,11 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.href;
 }
 
+/** Returns `databaseUrl` with `defaultName` as its database, unless it already names one. */
+export function addDefaultDatabaseName(databaseUrl: string, defaultName: string): string {
+  return getDatabaseName(databaseUrl) ? databaseUrl : replaceDatabaseName(databaseUrl, defaultName);
+}
+
 /** Returns the URL of a uniquely named database on the same PostgreSQL server as `databaseUrl`. */
 export function buildTemporaryDatabaseUrl(databaseUrl: string): string {
   return replaceDatabaseName(databaseUrl, `overtop_temporary_${randomUUID().replaceAll('-', '')}`);
@@ -21,10 +26,11 @@ export function buildTemporaryDatabaseUrl(databaseUrl: string): string {
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
-  await runWithConnection(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME), async (client) => {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
+  await runWithAdvisoryLock(maintenanceUrl, `create_${databaseName}`, async (client) => {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
-    if (rowCount === 0)
-      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
+    if (rowCount !== 0) return;
+    await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`);
   });
 }
 

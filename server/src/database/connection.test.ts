@@ -33,6 +33,12 @@ describe('openDatabase', () => {
     expect(database.$client.totalCount).toBe(0);
   });
 
+  it('has PostgreSQL end a transaction that is idle for a minute', async () => {
+    const { rows } = await openTestDatabase().execute(sql`SHOW idle_in_transaction_session_timeout`);
+
+    expect(rows).toEqual([{ idle_in_transaction_session_timeout: '1min' }]);
+  });
+
   it('releases a connection that is lost before BEGIN', async () => {
     const database = openTestDatabase();
     database.$client.once('acquire', (client) => client.connection.stream.destroy());

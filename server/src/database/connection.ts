@@ -4,7 +4,14 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+const CLIENT_CONFIG: pg.ClientConfig = {
+  connectionTimeoutMillis: 5000,
+  // A host that loses power closes no connection. Without keep-alive probes, a query to it would wait forever.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // Likewise, a server process that stops within a transaction would keep its account locked for all other processes.
+  idle_in_transaction_session_timeout: 60_000,
+};
 
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
@@ -14,7 +21,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({ ...CLIENT_CONFIG, connectionString: databaseUrl });
   // An 'error' event without a listener ends the process. The pool's own event covers idle connections only.
   pool.on('error', (error) => logger.debug({ error }, 'Idle PostgreSQL connection removed from the pool'));
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'PostgreSQL connection lost')));
@@ -37,7 +44,7 @@ export async function runWithConnection<Result>(
   databaseUrl: string,
   task: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const client = new pg.Client({ ...CLIENT_CONFIG, connectionString: databaseUrl });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
@@ -49,4 +56,17 @@ export async function runWithConnection<Result>(
   } finally {
     await client.end();
   }
+}
+
+/** Like runWithConnection, but only one task with `lockName` runs on the database at a time, across processes. */
+export function runWithAdvisoryLock<Result>(
+  databaseUrl: string,
+  lockName: string,
+  task: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  return runWithConnection(databaseUrl, async (client) => {
+    // Closing the connection releases the lock.
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [lockName]);
+    return task(client);
+  });
 }

@@ -3,6 +3,7 @@ import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
 import type { ZodError } from 'zod';
+import { isMissingAccountError } from '../database/errors';
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
 
@@ -37,6 +38,9 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
     // Hono throws HTTPException for a malformed body or an unsupported Content-Type.
     if (error instanceof HTTPException) {
       return context.json({ code: 'invalid_request', message: error.message }, 422);
+    }
+    if (isMissingAccountError(error)) {
+      return context.json({ code: 'unauthorized', message: 'The account was deleted during the request.' }, 401);
     }
     logger.error({ error }, 'Request failed');
     return context.json({ code: 'internal_error', message: 'The server could not complete the request.' }, 500);

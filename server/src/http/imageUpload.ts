@@ -4,7 +4,7 @@ import { BYTES_PER_MEGABYTE } from './bodyLimit';
 import { ApiError } from './errors';
 
 export const MAX_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
-export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
+const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
 
 /** Allowance for the boundaries and text fields of a multipart body. */
 export const MULTIPART_OVERHEAD_BYTES = 64 * 1024;

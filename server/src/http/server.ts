@@ -8,10 +8,12 @@ import type { Router } from './router';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
+/** Above the usual 60 s of a reverse proxy, which answers 502 if the server closes a connection as it is reused. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 /** Serves `app` until SIGINT or SIGTERM, and resolves once the requests in progress have finished. */
 export async function serveUntilSignal(app: Router, port: number, logger: Logger): Promise<void> {
-  const server = createServer(getRequestListener(app.fetch));
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, getRequestListener(app.fetch));
   await once(server.listen(port), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot listen on PORT ${port} (${error.code}).`);
   });

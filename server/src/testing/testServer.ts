@@ -3,13 +3,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { afterAll } from 'vitest';
-import { createSourceWorkerPool } from '../../dev/aiWorkerPool';
 import { buildTemporaryDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '../../dev/databases';
-import { DEV_RATE_LIMIT_MULTIPLIER, parseDevEnvironment } from '../../dev/environment';
-import { verifyFakeReceipt } from '../../dev/fakeReceipts';
+import { createDevDependencies } from '../../dev/dependencies';
+import { parseDevEnvironment } from '../../dev/environment';
 import { createApp, type AppDependencies } from '../app';
 import { migrateDatabase } from '../database/migrations';
-import { closeDependencies, createDependencies } from '../dependencies';
+import { closeDependencies } from '../dependencies';
 import { parseEnvironment } from '../environment';
 import { createLogger } from '../logger';
 
@@ -21,11 +20,7 @@ export const mediaDirectory = await mkdtemp(path.join(os.tmpdir(), 'overtop-medi
 
 const environment = parseEnvironment({ DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory });
 
-export const dependencies = {
-  ...createDependencies(environment, createLogger('error'), verifyFakeReceipt),
-  aiWorkerPool: createSourceWorkerPool(environment, createLogger('error')),
-  rateLimitMultiplier: DEV_RATE_LIMIT_MULTIPLIER,
-};
+export const dependencies = createDevDependencies(environment, createLogger('error'));
 
 export const { database } = dependencies;
 

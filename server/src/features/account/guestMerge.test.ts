@@ -76,6 +76,14 @@ describe('a guest who signs in to another account', () => {
     await signInAsGuest();
 
     expect((await grower.get(`/photos/${photo.id}`)).status).toBe(200);
+  });
+
+  it("deletes the guest's photo directory", async () => {
+    const { guest, signInAsGuest } = await createAccounts();
+    await uploadPhoto(guest, photo.id);
+
+    await signInAsGuest();
+
     expect(await readdir(mediaDirectory)).not.toContain(guest.userId);
   });
 

@@ -5,7 +5,8 @@ import { describe, expect, it } from 'vitest';
 import { buildPlant, buildPumpkin } from '../../../dev/recordBuilders';
 import { createRegisteredClient, isAccessTokenValid, PASSWORD, requestSignIn } from '../../testing/accounts';
 import { pushChanges, uploadPhoto } from '../../testing/requests';
-import { createClient, database, mediaDirectory } from '../../testing/testServer';
+import { createClient, createTestApp, database, mediaDirectory } from '../../testing/testServer';
+import { upsertRecords } from '../sync/queries';
 
 async function createClientWithData() {
   const client = await createRegisteredClient();
@@ -35,6 +36,13 @@ async function listTablesContaining(text: string) {
     if (matches.rowCount > 0) tableNames.push(tablename);
   }
   return tableNames;
+}
+
+async function countBlockedQueries() {
+  const { rowCount } = await database.execute(
+    sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount;
 }
 
 describe('DELETE /me', () => {
@@ -87,6 +95,42 @@ describe('DELETE /me', () => {
     await Promise.all([uploadPhoto(client, randomUUID()), client.delete('/me'), uploadPhoto(client, randomUUID())]);
 
     expect(await readdir(mediaDirectory)).not.toContain(client.userId);
+  });
+
+  it('leaves no record from a push that commits while the deletion waits', async () => {
+    const client = await createRegisteredClient();
+
+    const { deletion } = await database.transaction(async (transaction) => {
+      await upsertRecords(transaction, client.userId, [buildPlant()]);
+      const deletion = client.delete('/me');
+      await expect.poll(countBlockedQueries, { timeout: 20_000 }).toBe(1);
+      return { deletion };
+    });
+    await deletion;
+
+    expect(await listTablesContaining(client.userId)).toEqual([]);
+  });
+
+  it('leaves no record from a push that was authenticated before it', async () => {
+    const client = await createRegisteredClient();
+    await client.delete('/me');
+
+    await Promise.allSettled([upsertRecords(database, client.userId, [buildPlant()])]);
+
+    expect(await listTablesContaining(client.userId)).toEqual([]);
+  });
+
+  it('makes a request in progress answer 401', async () => {
+    const client = await createRegisteredClient();
+    async function verifyReceipt() {
+      await client.delete('/me');
+      return { purchaseId: 'purchase-1', purchasedAt: new Date() };
+    }
+    const otherDevice = createClient(createTestApp({ verifyReceipt }), client);
+
+    const response = await otherDevice.post('/entitlement/verify', { billingProvider: 'apple', receipt: 'receipt' });
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
   });
 
   it('frees the e-mail for a new account', async () => {

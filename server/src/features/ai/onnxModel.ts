@@ -4,12 +4,12 @@ import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 // The worker pool provides the parallelism. One thread per worker keeps the pool's CPU use at its thread count.
 env.wasm.numThreads = 1;
 
-const sessionsByModelPath = new Map<string, Promise<InferenceSession>>();
+const sessionsByModelPath = new Map<string, InferenceSession>();
 
-function getSession(modelPath: string): Promise<InferenceSession> {
+async function getSession(modelPath: string): Promise<InferenceSession> {
   let session = sessionsByModelPath.get(modelPath);
   if (!session) {
-    session = readFile(modelPath).then((modelBytes) => InferenceSession.create(modelBytes));
+    session = await InferenceSession.create(await readFile(modelPath));
     sessionsByModelPath.set(modelPath, session);
   }
   return session;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { and, DrizzleQueryError, eq, isNull } from 'drizzle-orm';
-import pg from 'pg';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/connection';
+import { findDatabaseError } from '../../database/errors';
 import { createEmailTakenError, createUnauthorizedError } from './errors';
 import { accounts } from './tables';
 
-export type Account = typeof accounts.$inferSelect;
+type Account = typeof accounts.$inferSelect;
 
 type Credentials = Partial<Pick<Account, 'email' | 'passwordHash' | 'recoveryCodeHash'>>;
 
@@ -52,8 +52,7 @@ export async function updateCredentials(
   try {
     await executor.update(accounts).set(credentials).where(eq(accounts.id, accountId));
   } catch (error) {
-    const cause = error instanceof DrizzleQueryError ? error.cause : null;
-    const isEmailTaken = cause instanceof pg.DatabaseError && cause.constraint === accounts.email.uniqueName;
+    const isEmailTaken = findDatabaseError(error)?.constraint === accounts.email.uniqueName;
     throw isEmailTaken ? createEmailTakenError() : error;
   }
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { buildEmail, PASSWORD } from '../../testing/accounts';
 import { createClient } from '../../testing/testServer';
 import { createProClient } from '../entitlement/testing/proClient';
 import {
@@ -83,7 +83,7 @@ describe('a guest who signs in to an account', () => {
 
   beforeEach(async () => {
     guest = await createProClient();
-    credentials = { email: `${randomUUID()}@example.com`, password: 'a long test password' };
+    credentials = { email: buildEmail(), password: PASSWORD };
     const { body: tokens } = await (await createProClient()).post('/auth/signup', credentials);
     account = createClient(undefined, tokens);
   });

@@ -4,7 +4,7 @@ import type { Cursor } from './cursor';
 import { IS_RANKED, leaderboardEntries, type EntryRow } from './tables';
 
 /** The entries that are ranked against each other: a season, or one event of it. */
-export interface Scope {
+interface Scope {
   seasonYear: number;
   /** Absent or empty for all events. */
   eventKey?: string;

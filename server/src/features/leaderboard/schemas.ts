@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { textSchema } from '../../http/textSchema';
 import { yearSchema } from '../sync/fieldSchemas';
-import { RESULT_TYPES } from './tables';
+import { RESULT_TYPES } from '../sync/recordConstants';
 
 const PUBLISHED_WEIGHT_RANGE_LB = { min: 1, max: 3000 };
 const MAX_EVENT_NAME_LENGTH = 80;

@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, smallint, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from '../auth/tables';
-
-export const RESULT_TYPES = ['official', 'exhibition', 'damaged', 'unofficial'] as const;
+import { RESULT_TYPES } from '../sync/recordConstants';
 
 /** The condition of the partial indexes. A query must contain it to use them. */
 export const IS_RANKED = sql`result_type = 'official'`;

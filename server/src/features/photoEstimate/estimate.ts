@@ -1,4 +1,5 @@
 import type { FormulaId } from '../../../../common/weightFormula';
+import { MAX_LENGTH_IN, MIN_LENGTH_IN } from '../sync/recordConstants';
 import type { Point } from './polygon';
 import type { Rejection } from './rejections';
 import type { PhotoEstimate } from './routes';
@@ -11,10 +12,6 @@ export interface EstimateOptions {
   ssToStRatio?: number;
   formulaId?: FormulaId;
 }
-
-/** The lengths that a measurement record accepts. */
-export const MIN_LENGTH_IN = 1;
-export const MAX_LENGTH_IN = 400;
 
 function roundToDigits(value: number, fractionDigitCount: number): number {
   return Number(value.toFixed(fractionDigitCount));

@@ -9,7 +9,7 @@ const ADVICE = {
     'These sizes are not possible for a pumpkin. Check the length you entered, its unit, and that the markers sit on the ends of the yardstick.',
 };
 
-export type RejectionCode = keyof typeof ADVICE;
+type RejectionCode = keyof typeof ADVICE;
 
 export interface Rejection {
   rejectionCode: RejectionCode;

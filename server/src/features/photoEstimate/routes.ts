@@ -3,7 +3,7 @@ import { FORMULA_IDS } from '../../../../common/weightFormula';
 import { imageFileSchema } from '../../http/imageUpload';
 import { BEARER_SECURITY, describeError, describeJsonResponse } from '../../http/openApi';
 import { AI_ERROR_RESPONSES } from '../ai/middleware';
-import { MAX_LENGTH_IN, MIN_LENGTH_IN } from './estimate';
+import { MAX_LENGTH_IN, MIN_LENGTH_IN } from '../sync/recordConstants';
 import { LIMITING_FACTORS } from './uncertainty';
 
 const coordinateSchema = z.number().min(0).max(1);

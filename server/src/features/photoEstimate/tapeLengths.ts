@@ -1,7 +1,7 @@
 import { calculateObservedArcIn, createInitialFit, refineFit, type ShapeFit, type View } from './shapeFit';
 import { calculateArcIn, calculateGirthIn } from './superellipsoid';
 
-export interface TapeLengths {
+interface TapeLengths {
   ccIn: number;
   ssIn: number;
   stIn: number;

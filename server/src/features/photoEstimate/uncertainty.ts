@@ -14,7 +14,7 @@ export const LIMITING_FACTORS = [
 
 export type LimitingFactor = (typeof LIMITING_FACTORS)[number];
 
-export interface Uncertainty {
+interface Uncertainty {
   /** Standard deviation of the OTT, as a fraction of it. */
   relativeError: number;
   /** Probability that the OTT is within OTT_TOLERANCE of a tape measurement. */

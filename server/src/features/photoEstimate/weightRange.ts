@@ -1,6 +1,6 @@
 import { estimateWeightLb, type FormulaId } from '../../../../common/weightFormula';
 
-export interface WeightRange {
+interface WeightRange {
   weightLb: number;
   lowerBoundLb: number;
   upperBoundLb: number;

@@ -1,17 +1,43 @@
-import { link, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, link, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { StartupError } from '../../startup';
+
+/** Creates `mediaDirectory` if it is missing. Throws StartupError unless the process can write to it. */
+export async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
+  await mkdir(mediaDirectory, { recursive: true })
+    .then(() => access(mediaDirectory, constants.W_OK))
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new StartupError(`Cannot write to MEDIA_DIRECTORY ${mediaDirectory} (${error.code}).`);
+    });
+}
 
 /** `ownerId` and `photoId` must be validated UUIDs, because they become path segments. */
 export function getPhotoPath(mediaDirectory: string, ownerId: string, photoId: string): string {
   return path.join(mediaDirectory, ownerId, `${photoId}.jpg`);
 }
 
+function getTemporaryPath(photoPath: string): string {
+  return `${photoPath}.tmp`;
+}
+
+/** A renamed file survives a power failure only once its directory is flushed. */
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  try {
+    // Windows cannot flush a directory.
+    if (process.platform !== 'win32') await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
 /** Replaces the file atomically, so that a concurrent download never reads part of an image. */
 export async function writePhotoFile(photoPath: string, jpegBytes: Uint8Array): Promise<void> {
-  const temporaryPath = `${photoPath}.tmp`;
+  const temporaryPath = getTemporaryPath(photoPath);
   await mkdir(path.dirname(photoPath), { recursive: true });
   await writeFile(temporaryPath, jpegBytes, { flush: true });
   await rename(temporaryPath, photoPath);
+  await flushDirectory(path.dirname(photoPath));
 }
 
 export function readPhotoFile(photoPath: string): Promise<Uint8Array<ArrayBuffer> | null> {
@@ -30,7 +56,9 @@ export async function linkPhotoFile(sourcePath: string, targetPath: string): Pro
   });
 }
 
+/** Also deletes the temporary file, which remains if a process is killed during an upload. */
 export async function deletePhotoFile(photoPath: string): Promise<void> {
+  await rm(getTemporaryPath(photoPath), { force: true });
   await rm(photoPath, { force: true });
 }
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { buildPhoto, buildTombstone } from '../../../dev/recordBuilders';
-import { createImage, pushChanges, uploadPhoto } from '../../testing/requests';
+import { buildEdit, buildPhoto, buildTombstone } from '../../../dev/recordBuilders';
+import { createImage, pullChanges, pushChanges, uploadPhoto } from '../../testing/requests';
 import { createAuthenticatedClient, database, mediaDirectory } from '../../testing/testServer';
 import { upsertPhotoRow } from './queries';
 
@@ -113,9 +113,42 @@ describe('GET /photos/:id', () => {
   });
 });
 
+describe('an edit of an uploaded photo', () => {
+  const uploadedPhoto = { ...photo, remoteKey: photo.id };
+  const editedPhoto = buildEdit(uploadedPhoto, { tags: ['stem'], updatedAt: '2025-01-01T00:00:00.000Z' });
+
+  it.each([
+    ['keeps the remoteKey of a stored photo', uploadedPhoto, photo.id],
+    ['restores a deleted photo without a remoteKey, since its file is gone', buildTombstone(photo), null],
+  ])('%s', async (_title, storedRecord, remoteKey) => {
+    const client = await createClientWithPhoto();
+    await pushChanges(client, [storedRecord]);
+
+    await pushChanges(client, [editedPhoto]);
+
+    expect((await pullChanges(client)).changes).toMatchObject([{ tags: ['stem'], remoteKey }]);
+  });
+
+  it('returns the cleared remoteKey to the device that restored the photo', async () => {
+    const client = await createClientWithPhoto();
+    const { cursor } = await pushChanges(client, [buildTombstone(photo)]);
+
+    expect((await pushChanges(client, [editedPhoto], cursor)).changes).toMatchObject([{ remoteKey: null }]);
+  });
+});
+
 describe('a photo tombstone', () => {
   it('deletes the file', async () => {
     const client = await createClientWithPhoto();
+
+    await pushChanges(client, [buildTombstone(photo)]);
+
+    expect(await readdir(path.join(mediaDirectory, client.userId))).toEqual([]);
+  });
+
+  it('deletes the temporary file of an interrupted upload', async () => {
+    const client = await createClientWithPhoto();
+    await writeFile(path.join(mediaDirectory, client.userId, `${photo.id}.jpg.tmp`), 'part of an image');
 
     await pushChanges(client, [buildTombstone(photo)]);
 

@@ -15,7 +15,7 @@ export function createPhotoRouter(dependencies: StorageDependencies): Router {
 
   router.openapi(uploadPhotoRoute, async (context) => {
     const { id, image } = context.req.valid('form');
-    await storePhoto(dependencies, context.var.accountId, id, new Uint8Array(await image.arrayBuffer()));
+    await storePhoto(dependencies, context.var.accountId, id, await image.bytes());
     return context.json({ remoteKey: id }, 200);
   });
 

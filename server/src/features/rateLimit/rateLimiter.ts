@@ -17,7 +17,7 @@ interface RateLimit {
   windowMinutes: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one attempt for `key`. Throws a 429 ApiError once the window has more than `maxCount`. */
   countAttempt(key: string): Promise<void>;
 }

@@ -9,6 +9,7 @@ import {
   wallClockTimeSchema,
   yearSchema,
 } from './fieldSchemas';
+import { MAX_LENGTH_IN, MIN_LENGTH_IN, RESULT_TYPES } from './recordConstants';
 
 const commonFields = {
   id: idSchema,
@@ -19,7 +20,7 @@ const commonFields = {
 };
 
 const photoIdsSchema = z.array(idSchema).max(20);
-const tapeLengthInSchema = z.number().min(1).max(400);
+const tapeLengthInSchema = z.number().min(MIN_LENGTH_IN).max(MAX_LENGTH_IN);
 const weightLbSchema = z.number().min(1).max(5000);
 
 const plantSchema = z.object({
@@ -46,7 +47,7 @@ const pumpkinSchema = z.object({
   actualWeightLb: weightLbSchema.nullable(),
   goalWeightLb: weightLbSchema.nullable(),
   weighOffDate: dateSchema.nullable(),
-  resultType: z.enum(['official', 'exhibition', 'damaged', 'unofficial']).nullable(),
+  resultType: z.enum(RESULT_TYPES).nullable(),
 });
 
 const measurementSchema = z.object({

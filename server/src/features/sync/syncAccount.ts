@@ -1,7 +1,7 @@
 import { ApiError } from '../../http/errors';
 import type { StorageDependencies } from '../../storageDependencies';
 import { formatCursor, parseCursor, type SyncCursor } from './cursor';
-import { hasDependentData, updateDependentData } from './dependentData';
+import { clearStaleRemoteKeys, hasDependentData, updateDependentData } from './dependentData';
 import { listRecordsById, readPage, upsertRecords, type Page, type WriteResult } from './queries';
 import { enforceRecordLimit } from './recordLimit';
 import type { SyncRecord } from './recordSchemas';
@@ -32,7 +32,8 @@ function storeRecords(
   if (!records.some(hasDependentData)) return upsertRecords(database, accountId, records);
 
   return database.transaction(async (transaction) => {
-    const result = await upsertRecords(transaction, accountId, records);
+    const checkedRecords = await clearStaleRemoteKeys(transaction, accountId, records);
+    const result = await upsertRecords(transaction, accountId, checkedRecords);
     await updateDependentData(transaction, mediaDirectory, accountId, result.storedRecords);
     return result;
   });

@@ -15,7 +15,7 @@ export interface SignedPurchase extends VerifiedPurchase {
   state: 'purchased' | 'pending' | 'revoked';
 }
 
-export type ReceiptErrorReason = 'invalidSignature' | 'wrongApp' | 'wrongProduct' | 'pending' | 'revoked';
+type ReceiptErrorReason = 'invalidSignature' | 'wrongApp' | 'wrongProduct' | 'pending' | 'revoked';
 
 export class ReceiptError extends Error {
   override readonly name = 'ReceiptError';
