@@ -21,6 +21,7 @@ export default defineConfig({
     { name: 'flows', testMatch: '*.spec.ts' },
     { name: 'accessibility', testMatch: '*.scenes.ts' },
     { name: 'screenshots', testMatch: '*.scenes.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000, workers: 1 },
   ],
   webServer: [
     {
