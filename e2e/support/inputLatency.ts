@@ -2,14 +2,16 @@ import type { Page } from '@playwright/test';
 
 /** Runs in the page. Sets `inputLatencyMs` to a promise of the time from the last input to the frame that shows `text`. */
 function observeNextInput(text: string) {
-  const xpath = `//*[text()[contains(., "${text}")] or contains(@aria-label, "${text}")]`;
   const listeners = new AbortController();
   let inputTimeMs: number | undefined;
 
   function isTextShown() {
-    const matches = document.evaluate(xpath, document, null, XPathResult.ORDERED_NODE_SNAPSHOT_TYPE);
-    const elements = Array.from({ length: matches.snapshotLength }, (_, index) => matches.snapshotItem(index));
-    return elements.some((element: Element) => !element.closest('[aria-hidden=true]') && element.checkVisibility());
+    const elements = [...document.querySelectorAll(`[aria-label*="${text}"]`)];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      if (walker.currentNode.nodeValue.includes(text)) elements.push(walker.currentNode.parentElement);
+    }
+    return elements.some((element) => !element.closest('[aria-hidden=true]') && element.checkVisibility());
   }
 
   async function waitForText() {
@@ -25,7 +27,10 @@ function observeNextInput(text: string) {
 
   if (isTextShown()) throw new Error(`text "${text}" is already shown before the input`);
   for (const eventType of ['pointermove', 'pointerup', 'keydown']) {
-    addEventListener(eventType, (event) => (inputTimeMs = event.timeStamp), { capture: true, signal: listeners.signal });
+    addEventListener(eventType, (event) => (inputTimeMs = event.timeStamp), {
+      capture: true,
+      signal: listeners.signal,
+    });
   }
   globalThis.inputLatencyMs = waitForText();
 }

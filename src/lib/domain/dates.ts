@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
@@ -12,7 +11,8 @@ export function toLocalDate(instant: Date): LocalDate {
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  // Parsing and formatting are both in UTC, which has no clock changes. Task series call this once per occurrence.
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, -'T00:00:00.000Z'.length);
 }
 
 export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {

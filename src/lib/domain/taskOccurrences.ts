@@ -28,9 +28,13 @@ function createOccurrence(task: CareTask, date: LocalDate, stored?: CareTask): T
   return { key, task, date, type, plantId, dueAt, note, doneAt, isDone: doneAt !== null };
 }
 
+function compareIsoTimes(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 function compareOccurrences(first: TaskOccurrence, second: TaskOccurrence): number {
-  if (first.dueAt !== second.dueAt) return first.dueAt < second.dueAt ? -1 : 1;
-  return Date.parse(first.task.createdAt) - Date.parse(second.task.createdAt);
+  return compareIsoTimes(first.dueAt, second.dueAt) || compareIsoTimes(first.task.createdAt, second.task.createdAt);
 }
 
 function expandTasks(records: CareTask[], listDates: (task: CareTask) => LocalDate[]): TaskOccurrence[] {
@@ -64,8 +68,10 @@ export function listOccurrences(records: CareTask[], fromDate: LocalDate, toDate
 
 /** Returns occurrences from fromDate on, far enough that each series has openCount that are neither done nor skipped. */
 export function listNextOccurrences(records: CareTask[], fromDate: LocalDate, openCount: number): TaskOccurrence[] {
-  return expandTasks(records, (task) => {
-    const storedCount = records.filter(({ seriesId }) => seriesId === task.id).length;
+  const laterOccurrences = records.filter(({ seriesId, dueAt }) => seriesId !== null && dueAt >= fromDate);
+  const tasks = records.filter(({ seriesId }) => seriesId === null);
+  return expandTasks([...tasks, ...laterOccurrences], (task) => {
+    const storedCount = laterOccurrences.filter(({ seriesId }) => seriesId === task.id).length;
     return listNextOccurrenceDates(task, fromDate, openCount + storedCount);
   });
 }

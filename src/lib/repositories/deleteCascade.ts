@@ -16,7 +16,7 @@ import {
 import { tombstones } from '@/lib/db/syncTables';
 import type { EntityType } from '@/lib/domain/records';
 
-import { listIds, listRecords } from './recordStorage';
+import { getDeletedIds, listIds, listRecords } from './recordStorage';
 import { deleteRecords, saveRecords } from './recordWrites';
 
 export interface DependentCounts {
@@ -51,14 +51,6 @@ function containsDeleted(idListColumn: SQLiteColumn, entityType: EntityType): SQ
   return sql`${idListColumn} <> '[]' and ${hasDeletedId}`;
 }
 
-async function getDeletedIds(transaction: Database, entityType: EntityType): Promise<Set<string>> {
-  const rows = await transaction.orm
-    .select({ id: tombstones.id })
-    .from(tombstones)
-    .where(eq(tombstones.entityType, entityType));
-  return new Set(listIds(rows));
-}
-
 async function deleteOrphans(transaction: Database): Promise<void> {
   // Pumpkins come first, because the later conditions read their tombstones.
   const orphanConditions: [EntityType, SQL | undefined][] = [
@@ -81,9 +73,10 @@ async function unlinkDeletedPlants(transaction: Database): Promise<void> {
 }
 
 async function unlinkDeletedPhotos(transaction: Database): Promise<void> {
-  const deletedIds = await getDeletedIds(transaction, 'photo');
   for (const { entityType, column } of PHOTO_LINKS) {
     const records = await listRecords(transaction, entityType, containsDeleted(column, 'photo'));
+    if (records.length === 0) continue;
+    const deletedIds = await getDeletedIds(transaction, 'photo');
     const drafts = records.map((record) => ({
       ...record,
       photoIds: record.photoIds.filter((id) => !deletedIds.has(id)),

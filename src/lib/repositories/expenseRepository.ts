@@ -1,18 +1,17 @@
 import { and, desc, eq, sum } from 'drizzle-orm';
 
+import { selectRows } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { expenses } from '@/lib/db/recordTables';
 import type { Money } from '@/lib/domain/money';
 import type { Expense } from '@/lib/domain/records';
 
 /** Newest first. */
-export function listSeasonExpenses({ orm }: Database, seasonYear: number): Promise<Expense[]> {
-  return orm
-    .select()
-    .from(expenses)
-    .where(eq(expenses.seasonYear, seasonYear))
-    .orderBy(desc(expenses.date), desc(expenses.createdAt))
-    .all();
+export function listSeasonExpenses(database: Database, seasonYear: number): Promise<Expense[]> {
+  return selectRows(database, expenses, {
+    where: eq(expenses.seasonYear, seasonYear),
+    orderBy: [desc(expenses.date), desc(expenses.createdAt)],
+  });
 }
 
 /** Returns null if nothing was spent in that season and currency. */

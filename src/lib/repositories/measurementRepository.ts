@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { v5 as createUuidV5 } from 'uuid';
 
+import { selectRows } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { measurements } from '@/lib/db/recordTables';
 import { toLocalDate } from '@/lib/domain/dates';
@@ -19,12 +20,15 @@ export function getMeasurementId(pumpkinId: string, date: LocalDate): string {
 }
 
 /** Returns a pumpkin's measurements in date order. */
-export function listMeasurements({ orm }: Database, pumpkinId: string): Promise<Measurement[]> {
-  return orm.select().from(measurements).where(eq(measurements.pumpkinId, pumpkinId)).orderBy(measurements.date).all();
+export function listMeasurements(database: Database, pumpkinId: string): Promise<Measurement[]> {
+  return selectRows(database, measurements, {
+    where: eq(measurements.pumpkinId, pumpkinId),
+    orderBy: [measurements.date],
+  });
 }
 
 /** Returns each pumpkin's last two measurements of each source, in date order, without reading the older ones. */
-export function listRecentMeasurements({ orm }: Database, pumpkinIds: string[]): Promise<Measurement[]> {
+export function listRecentMeasurements(database: Database, pumpkinIds: string[]): Promise<Measurement[]> {
   const isRecent = sql`${measurements}.rowid in (
     select recent.rowid
     from json_each(${JSON.stringify(pumpkinIds)}) as pumpkin
@@ -35,7 +39,7 @@ export function listRecentMeasurements({ orm }: Database, pumpkinIds: string[]):
       order by date desc limit 2
     )
   )`;
-  return orm.select().from(measurements).where(isRecent).orderBy(measurements.date).all();
+  return selectRows(database, measurements, { where: isRecent, orderBy: [measurements.date] });
 }
 
 export async function findMeasurementOnDate(

@@ -1,7 +1,7 @@
 import type { FormulaId } from '@common/weightFormula';
 import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
-import { isInList } from '@/lib/db/batchSql';
+import { isInList, selectRows } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { plants, pumpkins } from '@/lib/db/recordTables';
 import { rankPumpkins, type PlantSummary } from '@/lib/domain/pumpkinSummary';
@@ -59,8 +59,8 @@ export async function getPlantSummary(
 }
 
 /** Returns the plants of every season, newest season first. */
-export function listPlants({ orm }: Database): Promise<Plant[]> {
-  return orm.select().from(plants).orderBy(desc(plants.seasonYear), plants.createdAt).all();
+export function listPlants(database: Database): Promise<Plant[]> {
+  return selectRows(database, plants, { orderBy: [desc(plants.seasonYear), plants.createdAt] });
 }
 
 export async function listSeasonYears({ orm }: Database): Promise<number[]> {

@@ -1,7 +1,7 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { isInList, replaceRows } from '@/lib/db/batchSql';
+import { isInList, replaceRows, selectRows } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import * as tables from '@/lib/db/recordTables';
 import { tombstones } from '@/lib/db/syncTables';
@@ -35,7 +35,7 @@ export async function listRecords<Type extends EntityType>(
   condition?: SQL,
 ): Promise<RecordByEntityType[Type][]> {
   const table = RECORD_TABLES[entityType] as RecordTable;
-  const rows: object[] = await database.orm.select().from(table).where(condition).orderBy(table.createdAt, table.id);
+  const rows: object[] = await selectRows(database, table, { where: condition, orderBy: [table.createdAt, table.id] });
   return rows as RecordByEntityType[Type][];
 }
 
@@ -62,12 +62,18 @@ export async function getVersionsById(
   return new Map(versions.flat().map((version) => [version.id, version]));
 }
 
+export async function getDeletedIds({ orm }: Database, entityType: EntityType): Promise<Set<string>> {
+  const rows = await orm.select({ id: tombstones.id }).from(tombstones).where(eq(tombstones.entityType, entityType));
+  return new Set(listIds(rows));
+}
+
 /** Stores records with the timestamps that they have, and queues nothing. Local edits use recordWrites instead. */
 export async function storeRecords(
   transaction: Database,
   entityType: EntityType,
   records: StoredRecord[],
 ): Promise<void> {
+  if (records.length === 0) return;
   await replaceRows(transaction, RECORD_TABLES[entityType], records);
   await transaction.orm.delete(tombstones).where(isInList(tombstones.id, listIds(records)));
 }
@@ -78,6 +84,7 @@ export async function storeTombstones(
   entityType: EntityType,
   versions: StoredRecord[],
 ): Promise<void> {
+  if (versions.length === 0) return;
   const table = RECORD_TABLES[entityType];
   await replaceRows(
     transaction,

@@ -2,7 +2,7 @@ import type { Database } from '@/lib/db/database';
 import type { EntityType } from '@/lib/domain/records';
 import { listAllRecords } from '@/lib/repositories/allRecords';
 import { applyDeleteCascade } from '@/lib/repositories/deleteCascade';
-import { ENTITY_TYPES, getVersionsById, listIds, storeRecords } from '@/lib/repositories/recordStorage';
+import { ENTITY_TYPES, getDeletedIds, listIds, storeRecords } from '@/lib/repositories/recordStorage';
 import { queueChanges, saveRecords } from '@/lib/repositories/recordWrites';
 
 import type { Backup, BackupEntry, BackupError } from './backupFile';
@@ -55,8 +55,7 @@ export async function planBackupImport(database: Database, backup: Backup): Prom
     const plan: EntityPlan = { entityType, added: [], restored: [], updated: [], conflicting: [], unchanged: [] };
     const storedById = new Map<string, EntityRecord>(storedLists[entityType].map((record) => [record.id, record]));
     const entries = backup.entries.filter((entry) => entry.entityType === entityType);
-    const absentIds = entries.map(({ record }) => record.id).filter((id) => !storedById.has(id));
-    const tombstonesById = await getVersionsById(database, entityType, absentIds);
+    const deletedIds = await getDeletedIds(database, entityType);
 
     for (const entry of entries) {
       const parent = getRequiredParent(entry);
@@ -70,7 +69,7 @@ export async function planBackupImport(database: Database, backup: Backup): Prom
         const record = keepStoredImage(entry.record, stored);
         plan[compareWithStored(record, stored)].push(record);
       } else {
-        plan[tombstonesById.has(entry.record.id) ? 'restored' : 'added'].push(entry.record);
+        plan[deletedIds.has(entry.record.id) ? 'restored' : 'added'].push(entry.record);
       }
     }
     entityPlans.push(plan);

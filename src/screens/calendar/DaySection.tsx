@@ -12,10 +12,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { LocalDate } from '@/lib/domain/records';
 import type { DateFormatter } from '@/lib/format/dateFormatter';
 import { capitalizeText } from '@/lib/format/text';
+import type { CalendarMonth } from '@/lib/repositories/agendaRepository';
 
 import { openNewTaskForm } from './calendarRoutes';
 import { TaskList } from './TaskList';
-import type { CalendarMonth } from './useCalendarMonth';
 import { WeighOffRow } from './WeighOffRow';
 
 /** "Today, Aug 11" or "Fri, Aug 14" */

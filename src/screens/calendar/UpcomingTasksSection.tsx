@@ -4,10 +4,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import type { Agenda } from '@/lib/repositories/agendaRepository';
 
 import { openNewTaskForm } from './calendarRoutes';
 import { TaskList } from './TaskList';
-import { useAgenda, type Agenda } from './useAgenda';
+import { useAgenda } from './useAgenda';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -2,9 +2,8 @@ import type { DayMarking } from '@/components/calendar/DayCell';
 import { TASK_TYPES, type LocalDate } from '@/lib/domain/records';
 import { TASK_TYPE_LABELS } from '@/lib/format/taskLabels';
 import { joinDetails } from '@/lib/format/text';
+import type { CalendarMonth } from '@/lib/repositories/agendaRepository';
 import { TASK_COLORS } from '@/theme/taskColors';
-
-import type { CalendarMonth } from './useCalendarMonth';
 
 function buildDayMarking({ occurrences, weighOffs }: CalendarMonth, date: LocalDate): DayMarking {
   const dayOccurrences = occurrences.filter((occurrence) => occurrence.date === date);
