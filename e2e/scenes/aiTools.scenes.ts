@@ -111,7 +111,7 @@ defineScene('doctor-no-plant', async (device) => {
 });
 
 defineScene('doctor-result', async (device) => {
-  await requestDiagnosis(device, 'powderyLeaf', 'White powder. Yellow spots. Webbing.');
+  await requestDiagnosis(device);
   await waitForButton(device, 'Done');
 });
 
@@ -133,5 +133,6 @@ defineScene('doctor-not-sure', async (device) => {
   const nextSteps = ['Look for white powder that wipes off.', 'Photograph one affected leaf in even light.'];
   await stubAiResponse(device, buildDiagnosisResult({ outcome: 'uncertain', diagnoses, nextSteps }));
   await requestDiagnosis(device);
+  await waitForButton(device, 'Done');
   await device.pressControl('Powdery mildew (22%)');
 });

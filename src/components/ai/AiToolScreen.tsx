@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 import { AiFailure } from './AiFailure';
@@ -30,6 +32,9 @@ export function AiToolScreen({
   children,
 }: AiToolScreenProps): ReactElement {
   const isIdle = state.status === 'idle';
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused && !isIdle ? reset : null);
+
   return (
     <Screen>
       <ScreenHeader

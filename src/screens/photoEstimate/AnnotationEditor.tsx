@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { calculateFocusBox, WHOLE_IMAGE, type Box, type Point } from '@/lib/domain/imageLayout';
 import {
   areMarkersPlaced,
@@ -54,6 +55,8 @@ export function AnnotationEditor({ label, initialPhoto, onFinish, onCancel }: An
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isFraming = step === 'frame';
   const { title, progress, instruction } = STEPS[step];
+  const leaveStep = isFraming ? onCancel : () => showStep('frame');
+  useAndroidBack(leaveStep);
 
   function showStep(nextStep: Step): void {
     setStep(nextStep);
@@ -77,12 +80,7 @@ export function AnnotationEditor({ label, initialPhoto, onFinish, onCancel }: An
 
   return (
     <Screen>
-      <ScreenHeader
-        title={title}
-        subtitle={`${label}, ${progress}`}
-        exitButton="back"
-        onExit={isFraming ? onCancel : () => showStep('frame')}
-      >
+      <ScreenHeader title={title} subtitle={`${label}, ${progress}`} exitButton="back" onExit={leaveStep}>
         <IconButton icon={zoomBox ? ZoomOut : ZoomIn} label={zoomBox ? 'Zoom out' : 'Zoom in'} onPress={toggleZoom} />
       </ScreenHeader>
       <View style={[styles.body, { paddingBottom }]}>

@@ -41,7 +41,7 @@ export function EstimateForm({ views, lengthText, onChangeLengthText, onSubmit }
     >
       <ViewTiles views={views} />
       {!views.photos.endView && (
-        <Notice message="An end-on photo is optional, and gives a closer estimate. Face the stem or the blossom, with the same stick beside the middle." />
+        <Notice message="For a closer estimate, add a photo facing the stem or the blossom, with the same stick." />
       )}
       <Section title="How long is the stick?">
         <ChipGroup

@@ -50,7 +50,7 @@ export function Guide({ isPicking, onPick }: GuideProps): ReactElement {
           Stand a yardstick beside it
         </Text>
         <Text color="secondaryText">
-          Upright on the ground, level with the pumpkin’s middle and never in front. Any stick of known length works.
+          Upright on the ground, beside the pumpkin’s middle and never in front. Any stick of known length works.
         </Text>
       </Card>
       <List>
@@ -75,6 +75,6 @@ export function Guide({ isPicking, onPick }: GuideProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
+  card: { gap: 4, marginTop: 8 },
   artwork: { alignItems: 'center', marginTop: 4, marginBottom: 12 },
 });

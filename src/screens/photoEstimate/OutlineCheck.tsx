@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { TileRow } from '@/components/ui/Tiles';
 import type { PhotoEstimate } from '@/lib/api/generated/types.gen';
 import { calculateFocusBox } from '@/lib/domain/imageLayout';
 import { listAnnotatedPoints, type AnnotatedPhoto } from '@/lib/domain/photoAnnotation';
@@ -47,12 +46,12 @@ interface OutlineCheckProps {
 export function OutlineCheck({ report: { estimate, input }, onAdjust }: OutlineCheckProps): ReactElement {
   return (
     <>
-      <TileRow>
+      <View style={styles.photos}>
         <OutlinedPhoto viewName="sideView" photo={input.sideView} contour={estimate.contour} />
         {input.endView && estimate.endViewContour && (
           <OutlinedPhoto viewName="endView" photo={input.endView} contour={estimate.endViewContour} />
         )}
-      </TileRow>
+      </View>
       <View style={styles.question}>
         <Text color="secondaryText" style={styles.questionText}>
           Save it only if the white line follows your pumpkin.
@@ -64,7 +63,8 @@ export function OutlineCheck({ report: { estimate, input }, onAdjust }: OutlineC
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, height: 188 },
+  photos: { width: '100%', aspectRatio: 2, flexDirection: 'row', gap: 8 },
+  canvas: { flex: 1 },
   question: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   questionText: { flex: 1 },
 });

@@ -180,6 +180,16 @@ describe('saving', () => {
     ]);
   });
 
+  it('uses the date that the grower chooses', async () => {
+    const { database } = await requestEstimate();
+    await pressControl('Date: Today');
+    await pressControl('Wednesday, August 5, 2026', 'radio');
+
+    await pressControl('Save measurement');
+
+    expect(await listRecords(database, 'measurement')).toMatchObject([{ date: '2026-08-05' }]);
+  });
+
   it('attaches both photos', async () => {
     const { database } = await requestTwoViewEstimate();
 

@@ -93,7 +93,7 @@ export function ViewTiles({ views }: { views: PumpkinViews }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, minHeight: 156 },
+  tile: { flex: 1, minHeight: 156, marginTop: 8 },
   canvas: { flexGrow: 1 },
   badge: { position: 'absolute', left: 10, bottom: 10 },
   offer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },

@@ -24,7 +24,7 @@ export interface EstimateReport {
   input: PhotoEstimateInput;
 }
 
-interface EstimateSaving {
+export interface EstimateSaving {
   dateField: FieldBinding<LocalDate>;
   saveAction: AsyncAction<[]>;
 }

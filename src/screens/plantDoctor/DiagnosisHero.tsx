@@ -10,14 +10,19 @@ import { FONT_SIZES } from '@/theme/typography';
 
 import { formatDiagnosis, UNCERTAIN_TITLE } from './diagnosisText';
 
-/** A longer name, such as "Plectosporium blight", would break inside a word or take three lines. */
+// At the statement size, a longer name would take three lines and a longer word would break.
 const MAX_STATEMENT_LENGTH = 17;
+const MAX_STATEMENT_WORD_LENGTH = 9;
 const NARROW_FONT_SCALE = 0.8;
+
+function getIssueFontSize(issue: string): number {
+  const hasLongWord = issue.split(' ').some((word) => word.length > MAX_STATEMENT_WORD_LENGTH);
+  return hasLongWord || issue.length > MAX_STATEMENT_LENGTH ? FONT_SIZES.headline : FONT_SIZES.statement;
+}
 
 export function DiagnosisHero({ diagnosis }: { diagnosis: Diagnosis }): ReactElement {
   const { issue, likelihood, signs } = diagnosis;
-  const regularFontSize = issue.length > MAX_STATEMENT_LENGTH ? FONT_SIZES.headline : FONT_SIZES.statement;
-  const fontSize = useIsNarrowWindow() ? regularFontSize * NARROW_FONT_SCALE : regularFontSize;
+  const fontSize = getIssueFontSize(issue) * (useIsNarrowWindow() ? NARROW_FONT_SCALE : 1);
   return (
     <>
       <View accessible role="heading" aria-label={`Most likely: ${formatDiagnosis(diagnosis)}`}>

@@ -64,7 +64,7 @@ export function DoctorForm({ plantId, form }: DoctorFormProps): ReactElement {
       <PhotosField
         context={{ plantId, text: form.values.text }}
         maxCount={MAX_DIAGNOSIS_PHOTO_COUNT}
-        hint={`Up to ${MAX_DIAGNOSIS_PHOTO_COUNT}. Fill each with one leaf or stretch of vine, in even light.`}
+        hint={`Up to ${MAX_DIAGNOSIS_PHOTO_COUNT}. Get close to one leaf or vine, in even light.`}
         {...form.bindField('attachments')}
       />
       <TextField
@@ -79,7 +79,7 @@ export function DoctorForm({ plantId, form }: DoctorFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 16 },
+  fields: { gap: 16, paddingTop: 8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   chip: { paddingHorizontal: 12 },
 });

@@ -28,6 +28,7 @@ export function DoctorResult({ plantId, result, isSaving, isSaved, onSave, onDon
   const { answer, stepsTitle, steps, alternativesTitle, alternatives } = summarizeDiagnosis(result);
   return (
     <ScrollBody
+      contentStyle={styles.content}
       footer={
         <>
           <Notice message={isSaved ? `${GUIDANCE_NOTICE} Saved to your journal.` : GUIDANCE_NOTICE} />
@@ -61,5 +62,6 @@ export function DoctorResult({ plantId, result, isSaving, isSaved, onSave, onDon
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: 8 },
   steps: { gap: 8 },
 });
