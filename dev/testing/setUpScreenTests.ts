@@ -15,6 +15,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+// jest-expo's mock of the native module lacks performHapticsAsync.
+jest.mock('expo-haptics');
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' }];
