@@ -51,3 +51,26 @@ defineScene('weigh-off-result', (device) => device.launchApp(`/pumpkins/${moose.
 defineScene('weigh-off-result-long-names', (device) =>
   device.launchApp(`/pumpkins/${longNamePumpkin.id}/result`, longNameGarden),
 );
+
+defineScene('pumpkin-detail-metric', async (device) => {
+  await device.launchApp('/settings', sampleGarden);
+  await device.pressControl('Metric (kg)', 'radio');
+  await device.launchApp(`/pumpkins/${bertha.id}`);
+});
+
+defineScene('measurement-untouched-sheet', async (device) => {
+  await device.launchApp(`/pumpkins/${tiny.id}/measure`, sampleGarden);
+  await device.pressControl('Save measurement');
+});
+
+for (const [name, ccText, buttonName] of [
+  ['replace', '151', 'Save measurement'],
+  ['big-change', '15', 'Save measurement'],
+  ['discard', '151', 'Close'],
+]) {
+  defineScene(`measurement-${name}-sheet`, async (device) => {
+    await device.launchApp(`/pumpkins/${bertha.id}/measure`, sampleGarden);
+    await enterLengths(device, ccText, '100', '90');
+    await device.pressControl(buttonName);
+  });
+}
