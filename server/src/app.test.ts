@@ -41,6 +41,12 @@ describe('every route', () => {
     });
   });
 
+  it.each(routes.filter(({ method }) => method === 'get'))('$method $path forbids caching', async ({ path }) => {
+    const { headers } = await proClient.get(path.replace('{id}', randomUUID()));
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  });
+
   it.each(routesWithBody)('$method $path answers 422 without a body', async ({ method, path }) => {
     expect((await proClient.sendRequest(method, path)).status).toBe(422);
   });

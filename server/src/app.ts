@@ -11,6 +11,7 @@ import { createLeaderboardRouter } from './features/leaderboard/handlers';
 import { createPhotoEstimateRouter } from './features/photoEstimate/handlers';
 import { createPhotoRouter } from './features/photos/handlers';
 import { createSyncRouter } from './features/sync/handlers';
+import { disableCaching } from './http/cacheControl';
 import { createErrorHandler, handleNotFound } from './http/errors';
 import { logRequests } from './http/requestLog';
 import { createRouter, type Router } from './http/router';
@@ -28,7 +29,7 @@ export interface AppDependencies {
 export function createApp(dependencies: AppDependencies): Router {
   const app = createRouter();
   app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', { type: 'http', scheme: 'bearer' });
-  app.use(logRequests(dependencies.logger));
+  app.use(logRequests(dependencies.logger), disableCaching);
   app.onError(createErrorHandler(dependencies.logger));
   app.notFound(handleNotFound);
 

@@ -1,4 +1,4 @@
-import { estimateWeightLb, type FormulaId } from '../../../../common/weightFormula';
+import { estimateWeightLb, LIKELY_WEIGHT_RATIOS, type FormulaId } from '../../../../common/weightFormula';
 
 interface WeightRange {
   weightLb: number;
@@ -6,9 +6,6 @@ interface WeightRange {
   upperBoundLb: number;
 }
 
-/** Eight in ten taped pumpkins weigh between these multiples of the chart weight. */
-const CHART_LOWER_RATIO = 0.88;
-const CHART_UPPER_RATIO = 1.11;
 /** Eight in ten normal samples lie within this many standard deviations. */
 const INTERVAL_Z_SCORE = 1.2816;
 
@@ -24,7 +21,7 @@ export function calculateWeightRange(ottIn: number, relativeError: number, formu
 
   return {
     weightLb,
-    lowerBoundLb: Math.round(weightLb / calculateSpread(ottIn / ottFactor, CHART_LOWER_RATIO)),
-    upperBoundLb: Math.round(weightLb * calculateSpread(ottIn * ottFactor, CHART_UPPER_RATIO)),
+    lowerBoundLb: Math.round(weightLb / calculateSpread(ottIn / ottFactor, LIKELY_WEIGHT_RATIOS.lower)),
+    upperBoundLb: Math.round(weightLb * calculateSpread(ottIn * ottFactor, LIKELY_WEIGHT_RATIOS.upper)),
   };
 }

@@ -3,7 +3,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { buildEdit, buildPhoto, buildTombstone } from '../../../dev/recordBuilders';
+import { buildPhoto, buildTombstone } from '../../../dev/recordBuilders';
 import { createImage, pullChanges, pushChanges, uploadPhoto } from '../../testing/requests';
 import { createAuthenticatedClient, database, mediaDirectory } from '../../testing/testServer';
 import { upsertPhotoRow } from './queries';
@@ -113,27 +113,32 @@ describe('GET /photos/:id', () => {
   });
 });
 
-describe('an edit of an uploaded photo', () => {
-  const uploadedPhoto = { ...photo, remoteKey: photo.id };
-  const editedPhoto = buildEdit(uploadedPhoto, { tags: ['stem'], updatedAt: '2025-01-01T00:00:00.000Z' });
+describe('the remoteKey of a pushed photo', () => {
+  const restoredPhoto = { ...photo, remoteKey: photo.id, updatedAt: '2025-01-01T00:00:00.000Z' };
 
-  it.each([
-    ['keeps the remoteKey of a stored photo', uploadedPhoto, photo.id],
-    ['restores a deleted photo without a remoteKey, since its file is gone', buildTombstone(photo), null],
-  ])('%s', async (_title, storedRecord, remoteKey) => {
+  it('is set if the file is stored, although the device had no key', async () => {
     const client = await createClientWithPhoto();
-    await pushChanges(client, [storedRecord]);
 
-    await pushChanges(client, [editedPhoto]);
+    await pushChanges(client, [{ ...photo, remoteKey: null }]);
 
-    expect((await pullChanges(client)).changes).toMatchObject([{ tags: ['stem'], remoteKey }]);
+    expect((await pullChanges(client)).changes).toMatchObject([{ remoteKey: photo.id }]);
   });
 
-  it('returns the cleared remoteKey to the device that restored the photo', async () => {
+  it('is null in the response to an edit that restores a deleted photo', async () => {
     const client = await createClientWithPhoto();
     const { cursor } = await pushChanges(client, [buildTombstone(photo)]);
 
-    expect((await pushChanges(client, [editedPhoto], cursor)).changes).toMatchObject([{ remoteKey: null }]);
+    const { changes } = await pushChanges(client, [restoredPhoto], cursor);
+
+    expect(changes).toMatchObject([{ deleted: false, remoteKey: null }]);
+  });
+
+  it('is null if only another account has a file with that id', async () => {
+    await createClientWithPhoto();
+
+    const { changes } = await pushChanges(await createAuthenticatedClient(), [restoredPhoto]);
+
+    expect(changes).toMatchObject([{ remoteKey: null }]);
   });
 });
 

@@ -23,8 +23,7 @@ export function createPhotoRouter(dependencies: StorageDependencies): Router {
     const { id } = context.req.valid('param');
     const jpegBytes = await readPhotoFile(getPhotoPath(mediaDirectory, context.var.accountId, id));
     if (!jpegBytes) throw new ApiError(404, 'not_found', `The account has no photo with id ${id}.`);
-    // The app keeps its own copy. One in an HTTP cache would outlive "Delete my data".
-    return context.body(jpegBytes, 200, { 'Content-Type': 'image/jpeg', 'Cache-Control': 'no-store' });
+    return context.body(jpegBytes, 200, { 'Content-Type': 'image/jpeg' });
   });
 
   return router;

@@ -14,6 +14,19 @@ export async function sumQuotaBytes(
   return Number(row?.quotaBytes ?? 0);
 }
 
+/** Returns those of `photoIds` that have a file. */
+export async function listStoredPhotoIds(
+  executor: QueryExecutor,
+  ownerId: string,
+  photoIds: string[],
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: photoFiles.id })
+    .from(photoFiles)
+    .where(and(eq(photoFiles.ownerId, ownerId), inArray(photoFiles.id, photoIds)));
+  return rows.map((row) => row.id);
+}
+
 export async function upsertPhotoRow(executor: QueryExecutor, row: typeof photoFiles.$inferInsert): Promise<void> {
   await executor
     .insert(photoFiles)

@@ -1,42 +1,48 @@
 import type { QueryExecutor } from '../../database/connection';
 import { lockAccount } from '../auth/queries';
 import { withdrawStaleEntries } from '../leaderboard/publishing';
+import { listStoredPhotoIds } from '../photos/queries';
 import { deletePhotos } from '../photos/storage';
-import { listRecordsById } from './queries';
 import type { SyncRecord } from './recordSchemas';
 
 function isPumpkin(record: SyncRecord): boolean {
   return record.entityType === 'pumpkin';
 }
 
-function isPhotoTombstone(record: SyncRecord): boolean {
-  return record.entityType === 'photo' && record.deleted;
+function isPhoto(record: SyncRecord): boolean {
+  return record.entityType === 'photo';
 }
 
-function hasRemoteKey(record: SyncRecord): boolean {
-  return record.entityType === 'photo' && !record.deleted && record.remoteKey !== null;
+function isLivePhoto(record: SyncRecord): boolean {
+  return isPhoto(record) && !record.deleted;
+}
+
+function isPhotoTombstone(record: SyncRecord): boolean {
+  return isPhoto(record) && record.deleted;
 }
 
 export function hasDependentData(record: SyncRecord): boolean {
-  return isPumpkin(record) || isPhotoTombstone(record) || hasRemoteKey(record);
+  return isPumpkin(record) || isPhoto(record);
 }
 
 /**
- * A newer edit restores a deleted photo's record, but its tombstone has deleted the file. Returns `records` with a
- * null remoteKey for such photos, which makes a device that has the file upload it again.
+ * Returns `records` with each photo's remoteKey set by whether its file is stored. A pushed key can be stale: an edit
+ * that restores a deleted photo has the key of a deleted file, and only a null key makes a device upload it again.
  */
-export async function clearStaleRemoteKeys(
+export async function assignRemoteKeys(
   transaction: QueryExecutor,
   accountId: string,
   records: SyncRecord[],
 ): Promise<SyncRecord[]> {
-  const photoIds = records.filter(hasRemoteKey).map((record) => record.id);
+  const photoIds = records.filter(isLivePhoto).map((record) => record.id);
   if (photoIds.length === 0) return records;
 
   await lockAccount(transaction, accountId);
-  const storedPhotos = await listRecordsById(transaction, accountId, photoIds);
-  const deletedPhotoIds = new Set(storedPhotos.filter(isPhotoTombstone).map((record) => record.id));
-  return records.map((record) => (deletedPhotoIds.has(record.id) ? { ...record, remoteKey: null } : record));
+  const storedPhotoIds = new Set(await listStoredPhotoIds(transaction, accountId, photoIds));
+  return records.map((record) => {
+    if (!isLivePhoto(record)) return record;
+    return { ...record, remoteKey: storedPhotoIds.has(record.id) ? record.id : null };
+  });
 }
 
 /** Withdraws the leaderboard entries that no longer match their pumpkin, and deletes the files of deleted photos. */

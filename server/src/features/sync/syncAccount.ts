@@ -1,7 +1,7 @@
 import { ApiError } from '../../http/errors';
 import type { StorageDependencies } from '../../storageDependencies';
 import { formatCursor, parseCursor, type SyncCursor } from './cursor';
-import { clearStaleRemoteKeys, hasDependentData, updateDependentData } from './dependentData';
+import { assignRemoteKeys, hasDependentData, updateDependentData } from './dependentData';
 import { listRecordsById, readPage, upsertRecords, type Page, type WriteResult } from './queries';
 import { enforceRecordLimit } from './recordLimit';
 import type { SyncRecord } from './recordSchemas';
@@ -32,8 +32,8 @@ function storeRecords(
   if (!records.some(hasDependentData)) return upsertRecords(database, accountId, records);
 
   return database.transaction(async (transaction) => {
-    const checkedRecords = await clearStaleRemoteKeys(transaction, accountId, records);
-    const result = await upsertRecords(transaction, accountId, checkedRecords);
+    const recordsWithKeys = await assignRemoteKeys(transaction, accountId, records);
+    const result = await upsertRecords(transaction, accountId, recordsWithKeys);
     await updateDependentData(transaction, mediaDirectory, accountId, result.storedRecords);
     return result;
   });
