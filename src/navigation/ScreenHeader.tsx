@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { PAGE_MARGIN } from '@/theme/tokens';
 
 import { goBack } from './goBack';
+import { useBackButton } from './useBackButton';
 
 export type ExitButton = 'back' | 'close';
 
@@ -21,21 +23,18 @@ interface ScreenHeaderProps {
   subtitle?: string | null;
   /** Omitted on a tab. */
   exitButton?: ExitButton;
+  /** Replaces going back, for the exit button and for Android's Back. */
   onExit?: () => void;
   /** The controls at the right. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  exitButton,
-  onExit = goBack,
-  children,
-}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, exitButton, onExit, children }: ScreenHeaderProps): ReactElement {
+  const isFocused = useIsFocused();
+  useBackButton(isFocused ? onExit : undefined);
   return (
     <View style={styles.header}>
-      {exitButton && <IconButton {...EXIT_BUTTONS[exitButton]} onPress={onExit} style={styles.exitButton} />}
+      {exitButton && <IconButton {...EXIT_BUTTONS[exitButton]} onPress={onExit ?? goBack} style={styles.exitButton} />}
       <View style={styles.titles}>
         <Text role="heading" variant={exitButton ? 'section' : 'title'} numberOfLines={1}>
           {title}

@@ -6,7 +6,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -23,11 +23,14 @@ const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];
 
+/** VoiceOver ignores the tablist and tab roles, and announces the children of a tabbar as tabs. */
+const BAR_ROLE: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <View {...BAR_ROLE} collapsable={false} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
       {TABS.map(({ routeName, label, icon }) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'text' : 'secondaryText';

@@ -18,6 +18,7 @@ export interface Colors {
   accentTint: string;
   /** Text on a surface filled with `accent`. */
   onAccent: string;
+  textSelection: string;
   warning: string;
   destructive: string;
   backdrop: string;
@@ -37,6 +38,7 @@ export const COLORS: Readonly<Record<ColorScheme, Readonly<Colors>>> = {
     accentText: '#ff8a2b',
     accentTint: '#3d2210',
     onAccent: '#17110e',
+    textSelection: 'rgba(255, 138, 43, 0.35)',
     warning: '#ffc53d',
     destructive: '#ff6b7a',
     backdrop: 'rgba(0, 0, 0, 0.62)',
@@ -54,6 +56,7 @@ export const COLORS: Readonly<Record<ColorScheme, Readonly<Colors>>> = {
     accentText: '#a84500',
     accentTint: '#fadfc8',
     onAccent: '#17110e',
+    textSelection: 'rgba(255, 138, 43, 0.35)',
     warning: '#8a5200',
     destructive: '#c02236',
     backdrop: 'rgba(23, 17, 14, 0.42)',

@@ -20,6 +20,8 @@ export const FONT_SIZES = {
 export type TextVariant = keyof typeof FONT_SIZES;
 
 const MIN_LIGHT_FONT_SIZE = 26;
+/** Fredoka's ascent plus its descent. */
+const NATURAL_LINE_HEIGHT_EM = 1.21;
 
 /** Each weight is a font family of its own, because Android does not select a file from fontWeight. */
 export function getFontFamily(fontSize: number, isEmphasized: boolean): keyof typeof FONT_FILES {
@@ -32,8 +34,18 @@ export function getFontStyle(fontSize: number, isEmphasized = false): TextStyle 
   return { fontFamily: getFontFamily(fontSize, isEmphasized), fontSize, letterSpacing, includeFontPadding: false };
 }
 
-export function getLineHeight(fontSize: number): number {
+function getLineHeight(fontSize: number): number {
   return Math.round(fontSize * (fontSize >= MIN_LIGHT_FONT_SIZE ? 1.1 : 1.33));
+}
+
+/**
+ * iOS can shrink text to 4 pt when it has both lineHeight and adjustsFontSizeToFit, because no font size makes a fixed
+ * line fit a frame that was rounded down. Margins give such text the same height instead.
+ */
+export function getLineStyle(fontSize: number, adjustsFontSizeToFit = false): TextStyle {
+  const lineHeight = getLineHeight(fontSize);
+  if (!adjustsFontSizeToFit) return { lineHeight };
+  return { marginVertical: (lineHeight - fontSize * NATURAL_LINE_HEIGHT_EM) / 2 };
 }
 
 /** Display sizes already fill their space, so they follow the system text size less. */

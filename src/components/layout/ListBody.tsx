@@ -14,6 +14,8 @@ export function ListBody<Item>({ contentContainerStyle, ...listProps }: FlatList
       ItemSeparatorComponent={Divider}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      // Android's default detaches rows natively, which can crash when `data` changes during a screen transition.
+      removeClippedSubviews={false}
       showsVerticalScrollIndicator={false}
       windowSize={7}
       {...listProps}

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { SkeletonShape } from '@/components/ui/Skeleton';
 import { ScreenHeader, type ExitButton } from '@/navigation/ScreenHeader';
@@ -9,6 +9,7 @@ import { PAGE_MARGIN } from '@/theme/tokens';
 import { NotFoundState } from './NotFoundState';
 import { QueryFallback } from './QueryFallback';
 import { Screen } from './Screen';
+import { useBottomPadding } from './useBottomPadding';
 
 interface RecordLoaderProps<Data> {
   /** Null data means that the record does not exist. */
@@ -27,6 +28,7 @@ export function RecordLoader<Data>({
   skeleton = 'rows',
   children,
 }: RecordLoaderProps<Data>): ReactElement {
+  const paddingBottom = useBottomPadding();
   // A screen opened right after a write can share a query that has not been read again yet.
   const [hasBeenCurrent, setHasBeenCurrent] = useState(false);
   if (!hasBeenCurrent && !query.isStale) setHasBeenCurrent(true);
@@ -36,13 +38,16 @@ export function RecordLoader<Data>({
   return (
     <Screen>
       <ScreenHeader title={title} exitButton={exitButton} />
-      <View style={styles.content}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        scrollEnabled={data === null || query.isError}
+      >
         {data === null ? <NotFoundState /> : <QueryFallback query={query} skeleton={skeleton} />}
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, paddingHorizontal: PAGE_MARGIN, paddingTop: 8 },
+  content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingTop: 8 },
 });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/navigation/useBackButton';
 import { removeSheet, type OpenSheet } from '@/stores/sheetStore';
 import { DURATIONS_MS, MIN_TARGET_SIZE, PAGE_MARGIN, RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -32,14 +33,7 @@ export function Sheet({ id, title, message, content, isClosing, dismiss }: OpenS
     return () => clearTimeout(timer);
   }, [id, isClosing, openFraction]);
 
-  useEffect(() => {
-    if (isClosing || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismiss, isClosing]);
+  useBackButton(isClosing ? undefined : dismiss);
 
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))

@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import type { Colors } from '@/theme/colors';
 
@@ -28,6 +28,13 @@ interface NoticeProps {
 /** A caption with an icon. */
 export function Notice({ message, tone = 'info' }: NoticeProps): ReactElement {
   const { icon, color, role } = TONES[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS !== 'ios' || role !== 'alert') return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message, role]);
+
   return (
     <View accessible role={role} aria-live="polite" style={styles.notice}>
       <Icon icon={icon} size={16} color={color} />

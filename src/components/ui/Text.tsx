@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors } from '@/theme/colors';
-import { FONT_SIZES, getFontStyle, getLineHeight, getMaxFontScale, type TextVariant } from '@/theme/typography';
+import { FONT_SIZES, getFontStyle, getLineStyle, getMaxFontScale, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -34,7 +34,7 @@ export function Text({
       style={[
         getFontStyle(fontSize, isEmphasized),
         { color: colors[color], textAlign: align },
-        !isInline && { lineHeight: getLineHeight(fontSize) },
+        !isInline && getLineStyle(fontSize, nativeProps.adjustsFontSizeToFit),
         style,
       ]}
     />

@@ -1,5 +1,10 @@
 import { useContext, type ReactElement, type Ref } from 'react';
-import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  StyleSheet,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
 
 import { FONT_SIZES, getFontStyle, getMaxFontScale } from '@/theme/typography';
 import { ColorSchemeContext, useColors } from '@/theme/useTheme';
@@ -19,7 +24,10 @@ export function TextInput({ fontSize = FONT_SIZES.button, style, ...nativeProps 
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       keyboardAppearance={useContext(ColorSchemeContext)}
       placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.accent}
+      // Android draws the highlight in exactly this colour, whereas iOS makes it translucent.
+      selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.accent}
+      selectionHandleColor={colors.accent}
+      cursorColor={colors.accent}
       {...nativeProps}
       style={[getFontStyle(fontSize), styles.input, { color: colors.text }, style]}
     />
