@@ -55,6 +55,7 @@ export function createFakeBilling(initialMode: FakeStoreMode = 'purchased'): Fak
     },
 
     async restore() {
+      if (mode === 'unavailable') return { status: 'storeUnavailable' };
       assertStoreResponds();
       if (mode === 'cancelled' || mode === 'pending') return { status: mode };
       const purchase = await readPurchase();

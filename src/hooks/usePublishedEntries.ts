@@ -43,6 +43,11 @@ export function usePublishedEntries(): OwnLeaderboardEntry[] {
   return useLeaderboardStore((cache) => cache.ownEntries);
 }
 
+/** Resetting also aborts a request from before a change, whose response would undo that change in the cache. */
+export function resetLeaderboardQueries(queryClient: QueryClient): void {
+  void queryClient.resetQueries({ queryKey: [LEADERBOARD_QUERY_SCOPE] });
+}
+
 /** Call after publishing, or with a null `entry` after withdrawing. */
 export function recordEntryChange(
   queryClient: QueryClient,
@@ -50,6 +55,5 @@ export function recordEntryChange(
   entry: OwnLeaderboardEntry | null,
 ): void {
   cachePumpkinEntry(pumpkinId, entry);
-  // Resetting also aborts a request from before the change, whose response would undo it in the cache.
-  void queryClient.resetQueries({ queryKey: [LEADERBOARD_QUERY_SCOPE] });
+  resetLeaderboardQueries(queryClient);
 }

@@ -14,6 +14,7 @@ export type PurchaseOutcome =
   | 'storeFailed'
   | 'storeUnavailable'
   | 'serverUnreachable'
+  | 'signedOut'
   | 'unverified'
   | 'rejected';
 
@@ -36,10 +37,12 @@ export async function runPurchaseFlow(
   try {
     // Asking the server first prevents a second charge on another platform, and a charge that cannot be verified.
     if (await refreshEntitlement(api)) return 'alreadyPro';
-    if (!(await billing.getProduct())) return 'storeUnavailable';
+    // A purchase stays restorable where the store no longer sells the product.
+    if (action === 'purchase' && !(await billing.getProduct())) return 'storeUnavailable';
     const result = action === 'purchase' ? await billing.purchase() : await billing.restore();
     return result.status === 'purchased' ? await verifyPurchase(api, billing, result.purchase) : result.status;
   } catch (error) {
+    if (hasErrorCode(error, 'unauthorized')) return 'signedOut';
     return error instanceof ApiError ? 'serverUnreachable' : 'storeFailed';
   }
 }

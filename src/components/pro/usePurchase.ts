@@ -29,6 +29,7 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'unlocked' | 'alreadyPro'> | 'off
     tone: 'error',
     message: 'Could not reach Overtop. Check your connection and try again.',
   },
+  signedOut: { tone: 'warning', message: 'You have been signed out, and not charged. Tap again to sign in.' },
   unverified: {
     tone: 'warning',
     message: 'The store has your purchase, but Overtop could not confirm it yet. Tap Restore purchase when online.',

@@ -22,6 +22,10 @@ it('has no unfinished purchase in a build without the native module', async () =
   expect(await createStoreBilling(null, 'apple').getUnfinishedPurchase()).toBeNull();
 });
 
+it('cannot restore in a build without the native module', async () => {
+  expect(await createStoreBilling(null, 'apple').restore()).toEqual({ status: 'storeUnavailable' });
+});
+
 it("returns a purchase with the store's receipt and the billing provider", async () => {
   expect(await createBilling().billing.purchase()).toEqual({ status: 'purchased', purchase: expectedPurchase });
 });

@@ -17,7 +17,7 @@ export interface Purchase extends VerifyReceiptRequest {
 
 export type PurchaseResult = { status: 'purchased'; purchase: Purchase } | { status: 'pending' | 'cancelled' };
 
-export type RestoreResult = PurchaseResult | { status: 'notFound' };
+export type RestoreResult = PurchaseResult | { status: 'notFound' | 'storeUnavailable' };
 
 /** The store's side of the Pro purchase. A call rejects when the store reports a failure. */
 export interface Billing {
@@ -63,7 +63,8 @@ export function createStoreBilling(
     },
 
     async restore() {
-      if (!(await requireNativeModule().syncPurchases())) return { status: 'cancelled' };
+      if (!nativeModule) return { status: 'storeUnavailable' };
+      if (!(await nativeModule.syncPurchases())) return { status: 'cancelled' };
       const results = await listProPurchases();
       return results.find(({ status }) => status === 'purchased') ?? results[0] ?? { status: 'notFound' };
     },

@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createResponseError } from '@/lib/api/apiError';
+import { ApiError, createResponseError } from '@/lib/api/apiError';
 import { listRecords } from '@/lib/repositories/recordStorage';
 import { useSettingsStore } from '@/stores/settingsStore';
+import { buildSyncResponse } from '@dev/fakes/fakeServer';
 import { buildCompetition, buildPlant, buildPumpkin } from '@dev/testing/builders';
 import { grantPro } from '@dev/testing/grantPro';
 import { buildEntry, buildPage } from '@dev/testing/leaderboardBuilders';
-import { enterText, pressControl, renderApp } from '@dev/testing/renderApp';
+import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
 
 /** 754.5 kg, as stored. */
 const WEIGHT_LB = 1663.3597883597883;
@@ -74,6 +75,34 @@ describe('publishing', () => {
     const { server } = await publishAs('Maple Hill', routes);
 
     expect(server.listRequests('POST /leaderboard')).toEqual([]);
+  });
+
+  it('publishes nothing when the form is closed during the sync before it', async () => {
+    let resolveSync;
+    const syncResponse = new Promise((resolve) => (resolveSync = resolve));
+    const { server } = await publishAs('Maple Hill', { 'POST /sync': () => syncResponse });
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    resolveSync(buildSyncResponse());
+    await settleApp();
+
+    expect(server.listRequests('POST /leaderboard')).toEqual([]);
+  });
+
+  it('offers to withdraw an entry whose response was lost', async () => {
+    const serverEntries = [];
+    function publishWithoutResponse() {
+      serverEntries.push(entry);
+      throw new ApiError('timeout', '');
+    }
+    const routes = { 'GET /leaderboard': () => buildPage(serverEntries), 'POST /leaderboard': publishWithoutResponse };
+    await publishAs('Maple Hill', routes);
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    expect(screen.getByRole('button', { name: 'Withdraw from leaderboard' })).toBeOnTheScreen();
   });
 
   it("shows the server's rejection", async () => {

@@ -123,6 +123,16 @@ describe('buying', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('says that the server has ended the session', async () => {
+    const { server } = await renderFreeAccount();
+    const refuseToken = rejectWith(createResponseError(401, 'unauthorized', ''));
+    server.setRoutes({ 'GET /entitlement': refuseToken, 'POST /auth/refresh': refuseToken });
+
+    await pressControl('Unlock for life');
+
+    expect(screen.getByText(/^You have been signed out/)).toBeOnTheScreen();
+  });
+
   it('does not charge while offline', async () => {
     const { billing } = await renderFreeAccount({ isOnline: false });
 
@@ -157,6 +167,16 @@ describe('restoring', () => {
     await pressControl('Restore purchase');
 
     expect(screen.getByText(/No purchase to restore/)).toBeOnTheScreen();
+  });
+
+  it('restores a purchase that the store no longer sells', async () => {
+    const billing = { ...createFakeBilling(), getProduct: async () => null };
+    await billing.finishPurchase((await billing.purchase()).purchase);
+    await renderFreeAccount({ billing });
+
+    await pressControl('Restore purchase');
+
+    expect(screen.getByText(UNLOCKED_TEXT)).toBeOnTheScreen();
   });
 
   it("restores the account's Pro without a store", async () => {
