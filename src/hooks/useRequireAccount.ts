@@ -7,15 +7,12 @@ import { useCallback, useRef } from 'react';
 import { requestChoice } from '@/components/sheets/requestChoice';
 import { createGuestAccount } from '@/lib/api/accountApi';
 import { describeApiError } from '@/lib/api/apiError';
-import { useSessionStore } from '@/stores/sessionStore';
+import { hasAccount } from '@/stores/sessionStore';
 import { showToast } from '@/stores/toastStore';
 
 import { useServices } from './useServices';
 import { useStartSession } from './useStartSession';
 
-function hasAccount(): boolean {
-  return useSessionStore.getState().account !== null;
-}
 
 function requestAccountChoice(): Promise<'signIn' | 'signUp' | 'guest' | undefined> {
   return requestChoice({

@@ -3,13 +3,15 @@ import { create } from 'zustand';
 
 import type { ApiClient } from '@/lib/api/apiClient';
 import type { Account, Session } from '@/lib/api/sessionStorage';
+import type { Database } from '@/lib/db/database';
+import { getSyncState } from '@/lib/repositories/syncRepository';
 
 const SKIPPED_SIGN_IN_KEY = 'overtop.hasSkippedSignIn';
 
 /** The session without its tokens, which stay in the API client. */
 export interface SessionState {
   account: Account | null;
-  /** The account that the server signed out. Its records stay on the device. */
+  /** The account whose tokens were refused or lost. Its records stay on the device. */
   expiredAccount: Account | null;
   hasSkippedSignIn: boolean;
 }
@@ -38,9 +40,21 @@ export async function restoreSession({ sessionStorage }: ApiClient): Promise<voi
   useSessionStore.setState({ hasSkippedSignIn: skippedValue !== null });
 }
 
+/** Synced records have no session when the keychain is unreadable, or when a phone backup restored them without it. */
+export async function expireMissingSession(database: Database): Promise<void> {
+  const { account, expiredAccount } = useSessionStore.getState();
+  if (account || expiredAccount) return;
+  const { ownerId } = await getSyncState(database);
+  if (ownerId !== null) useSessionStore.setState({ expiredAccount: { userId: ownerId, email: null } });
+}
+
 export async function skipSignIn(): Promise<void> {
   await AsyncStorage.setItem(SKIPPED_SIGN_IN_KEY, 'true');
   useSessionStore.setState({ hasSkippedSignIn: true });
+}
+
+export function hasAccount(): boolean {
+  return useSessionStore.getState().account !== null;
 }
 
 export function useAccount(): Account | null {
