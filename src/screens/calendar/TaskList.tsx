@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { List } from '@/components/ui/List';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -11,6 +11,9 @@ import { RemindersDisabledCard } from './RemindersDisabledCard';
 import { TaskRow } from './TaskRow';
 import { useCurrentMinute } from './useCurrentMinute';
 import { useReminderAccess } from './useReminderAccess';
+
+/** The later rows start below the fold, and mount in a background render. */
+const INITIAL_ROW_COUNT = 3;
 
 interface TaskListProps {
   occurrences: TaskOccurrence[];
@@ -25,6 +28,7 @@ export function TaskList({ occurrences, plantNamesById, showsDates = false }: Ta
   const now = useCurrentMinute();
   const today = getDatePart(now);
   const { isDisabled } = useReminderAccess();
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   function hasDisabledReminder({ task, date, isDone }: TaskOccurrence): boolean {
     return isDisabled && task.reminder && !isDone && date >= today;
@@ -33,7 +37,7 @@ export function TaskList({ occurrences, plantNamesById, showsDates = false }: Ta
   return (
     <>
       <List>
-        {occurrences.map((occurrence) => (
+        {occurrences.slice(0, rowCount).map((occurrence) => (
           <TaskRow
             key={occurrence.key}
             occurrence={occurrence}

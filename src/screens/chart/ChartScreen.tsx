@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { IconArtwork } from '@/components/illustrations/IconArtwork';
+import { DeferredContent } from '@/components/layout/DeferredContent';
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
 import { QueryFallback } from '@/components/layout/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
@@ -65,8 +66,10 @@ function ChartSections(history: PumpkinHistory): ReactElement {
       <ChartNotes content={content} histories={[history, ...comparedHistories]} />
       {!outlook?.forecasts.length && <GainTiles measurements={measurements} />}
       {outlook && <ForecastTiles outlook={outlook} goalWeightLb={pumpkin.goalWeightLb} />}
-      <CompareSection history={history} comparedIds={comparedIds} onChange={setRequestedIds} />
-      {outlook && <ForecastInputsSection pumpkin={pumpkin} outlook={outlook} />}
+      <DeferredContent>
+        <CompareSection history={history} comparedIds={comparedIds} onChange={setRequestedIds} />
+        {outlook && <ForecastInputsSection pumpkin={pumpkin} outlook={outlook} />}
+      </DeferredContent>
     </>
   );
 }
