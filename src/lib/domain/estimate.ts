@@ -1,4 +1,4 @@
-import { estimateWeightLb, type FormulaId } from '@common/weightFormula';
+import { estimateWeightLb, LIKELY_WEIGHT_RATIOS, type FormulaId } from '@common/weightFormula';
 
 import { roundToDigits } from './numbers';
 import type { Measurement, TapeLengths } from './records';
@@ -9,10 +9,6 @@ export type TapeDimension = (typeof TAPE_DIMENSIONS)[number];
 
 export const MIN_FORMULA_OTT_IN = 60;
 export const MAX_FORMULA_OTT_IN = 600;
-
-// Eight in ten weigh-off results fall between these multiples of the default chart.
-const LIKELY_LOWER_RATIO = 0.88;
-const LIKELY_UPPER_RATIO = 1.11;
 
 export interface EstimatedMeasurement extends Measurement {
   ottIn: number;
@@ -41,5 +37,5 @@ export function addEstimate(measurement: Measurement, formulaId: FormulaId): Est
 /** The scale weight to expect at ottIn. The ratios were measured against the default chart, so it takes no formulaId. */
 export function calculateLikelyRange(ottIn: number): WeightRange {
   const weightLb = estimateWeightLb(ottIn);
-  return { lowerBoundLb: weightLb * LIKELY_LOWER_RATIO, upperBoundLb: weightLb * LIKELY_UPPER_RATIO };
+  return { lowerBoundLb: weightLb * LIKELY_WEIGHT_RATIOS.lower, upperBoundLb: weightLb * LIKELY_WEIGHT_RATIOS.upper };
 }
