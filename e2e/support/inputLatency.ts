@@ -36,7 +36,7 @@ function observeNextInput(text: string) {
 }
 
 /** Resolves once the DOM has not changed for a while, so that one step's deferred rendering is not billed to the next. */
-function waitForStableDom(page: Page) {
+export function waitForStableDom(page: Page) {
   return page.evaluate(async () => {
     const STABLE_DURATION_MS = 200;
     let hasChanged = true;

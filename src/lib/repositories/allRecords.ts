@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { Database } from '@/lib/db/database';
 import type { EntityType, RecordByEntityType } from '@/lib/domain/records';
 
@@ -16,10 +18,10 @@ export async function listAllRecords(database: Database): Promise<RecordLists> {
 }
 
 export async function countAllRecords({ orm }: Database): Promise<RecordCounts> {
-  const entries: [EntityType, number][] = [];
-  for (const entityType of ENTITY_TYPES) {
-    entries.push([entityType, await orm.$count(RECORD_TABLES[entityType])]);
-  }
+  const counts = ENTITY_TYPES.map(
+    (entityType) => sql`select ${entityType}, count(*) from ${RECORD_TABLES[entityType]}`,
+  );
+  const entries = await orm.values<[EntityType, number]>(sql.join(counts, sql` union all `));
   const total = entries.reduce((sum, [, count]) => sum + count, 0);
   return { ...Object.fromEntries(entries), total } as RecordCounts;
 }

@@ -1,27 +1,30 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { requestDate } from '@/components/sheets/requestDate';
 import { Chip } from '@/components/ui/Chip';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
+import type { LengthUnit } from '@/lib/domain/length';
 import { countDaysAfterPollination } from '@/lib/domain/pumpkinSummary';
-import type { Pumpkin } from '@/lib/domain/records';
+import type { LocalDate, Pumpkin } from '@/lib/domain/records';
 import { LENGTH_UNIT_NAMES } from '@/lib/format/pumpkinLabels';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
-import type { MeasurementDraft } from './useMeasurementDraft';
-
 interface MeasurementHeaderProps {
   pumpkin: Pumpkin;
-  draft: MeasurementDraft;
+  date: LocalDate;
+  onChangeDate: (date: LocalDate) => void;
+  onChangeUnit: (unit: LengthUnit) => void;
 }
 
-export function MeasurementHeader({
+export const MeasurementHeader = memo(function MeasurementHeader({
   pumpkin,
-  draft: { date, setDate, setUnit },
+  date,
+  onChangeDate,
+  onChangeUnit,
 }: MeasurementHeaderProps): ReactElement {
   const { formatMonthAndDay, lengthUnit } = useFormatter();
   const today = useToday();
@@ -36,7 +39,7 @@ export function MeasurementHeader({
       minDate: pumpkin.pollinationDate,
       maxDate: today,
     });
-    if (chosenDate) setDate(chosenDate);
+    if (chosenDate) onChangeDate(chosenDate);
   }
 
   return (
@@ -45,7 +48,7 @@ export function MeasurementHeader({
         label={lengthUnit}
         aria-label={`Switch to ${LENGTH_UNIT_NAMES[otherUnit]}`}
         trailingIcon={ArrowLeftRight}
-        onPress={() => setUnit(otherUnit)}
+        onPress={() => onChangeUnit(otherUnit)}
         style={styles.chip}
       />
       <Chip
@@ -57,7 +60,7 @@ export function MeasurementHeader({
       />
     </ScreenHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: 12 },

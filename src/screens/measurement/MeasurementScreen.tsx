@@ -34,7 +34,12 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
 
   return (
     <Screen>
-      <MeasurementHeader pumpkin={history.pumpkin} draft={draft} />
+      <MeasurementHeader
+        pumpkin={history.pumpkin}
+        date={draft.date}
+        onChangeDate={draft.setDate}
+        onChangeUnit={draft.setUnit}
+      />
       <LiveEstimate
         lengths={getCompleteLengths(draft.entries)}
         previousWeightLb={draft.previous?.estWeightLb}

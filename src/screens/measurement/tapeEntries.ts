@@ -20,6 +20,16 @@ export function buildEntries(createEntry: (dimension: TapeDimension) => TapeEntr
   return { ccIn: createEntry('ccIn'), ssIn: createEntry('ssIn'), stIn: createEntry('stIn') };
 }
 
+/** Makes each row that holds a number show it in the current unit. `lengths`, if given, replaces the numbers. */
+export function clearTypedText(entries: Partial<TapeEntries>, lengths?: TapeLengths): Partial<TapeEntries> {
+  const clearedEntries = { ...entries };
+  for (const dimension of TAPE_DIMENSIONS) {
+    const lengthIn = lengths?.[dimension] ?? entries[dimension]?.lengthIn ?? null;
+    if (lengthIn !== null) clearedEntries[dimension] = { lengthIn, typedText: null, isTouched: true };
+  }
+  return clearedEntries;
+}
+
 export function getCompleteLengths({ ccIn, ssIn, stIn }: TapeEntries): TapeLengths | null {
   if (ccIn.lengthIn === null || ssIn.lengthIn === null || stIn.lengthIn === null) return null;
   return { ccIn: ccIn.lengthIn, ssIn: ssIn.lengthIn, stIn: stIn.lengthIn };

@@ -7,7 +7,7 @@ import { convertToInches, parseLength, type LengthUnit } from '@/lib/domain/leng
 import type { LocalDate, MeasurementSource, TapeLengths } from '@/lib/domain/records';
 import { updateSettings } from '@/stores/settingsStore';
 
-import { buildEntries, type TapeEntries, type TapeEntry } from './tapeEntries';
+import { buildEntries, clearTypedText, type TapeEntries, type TapeEntry } from './tapeEntries';
 
 export interface MeasurementDraft {
   date: LocalDate;
@@ -67,13 +67,10 @@ export function useMeasurementDraft(
     [setEntry, lengthUnit],
   );
 
-  function setUnit(unit: LengthUnit, lengths?: TapeLengths): void {
+  const setUnit = useCallback((unit: LengthUnit, lengths?: TapeLengths) => {
     updateSettings({ lengthUnit: unit });
-    for (const dimension of TAPE_DIMENSIONS) {
-      const lengthIn = lengths?.[dimension] ?? changedEntries[dimension]?.lengthIn ?? null;
-      if (lengthIn !== null) setLength(dimension, lengthIn);
-    }
-  }
+    setChangedEntries((current) => clearTypedText(current, lengths));
+  }, []);
 
   const changedRowCount = Object.keys(changedEntries).length;
   const source = edited && changedRowCount < TAPE_DIMENSIONS.length ? edited.source : 'manual';

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
+import { DeferredContent } from '@/components/layout/DeferredContent';
 import { RecordLoader } from '@/components/layout/RecordLoader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -38,14 +39,16 @@ function PlantDetail({ plant, pumpkins }: PlantSummary): ReactElement {
         <PumpkinsSection plant={plant} pumpkins={pumpkins} />
         <PlantDoctorCard plantId={plant.id} />
         <UpcomingTasksSection plantId={plant.id} />
-        <PhotosSection plantId={plant.id} />
-        <RecentEntriesSection plantId={plant.id} />
-        <MilestonesSection plantId={plant.id} />
-        {plant.notes !== '' && (
-          <Section title="Notes">
-            <Text selectable>{plant.notes}</Text>
-          </Section>
-        )}
+        <DeferredContent>
+          <PhotosSection plantId={plant.id} />
+          <RecentEntriesSection plantId={plant.id} />
+          <MilestonesSection plantId={plant.id} />
+          {plant.notes !== '' && (
+            <Section title="Notes">
+              <Text selectable>{plant.notes}</Text>
+            </Section>
+          )}
+        </DeferredContent>
       </ScrollBody>
     </Screen>
   );

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import { DeferredContent } from '@/components/layout/DeferredContent';
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -41,9 +42,11 @@ function PumpkinDetail({ pumpkin, plant, measurements }: PumpkinHistory): ReactE
         {isJustMeasured === 'true' && <NextPumpkinCard currentPumpkinId={pumpkin.id} seasonYear={plant.seasonYear} />}
         <PumpkinActions pumpkin={pumpkin} />
         {measurements.length > 0 && <RecentMeasurementsSection pumpkinId={pumpkin.id} measurements={measurements} />}
-        <MilestonesSection plantId={plant.id} pumpkinId={pumpkin.id} />
-        <PhotosSection plantId={plant.id} pumpkinId={pumpkin.id} />
-        <PumpkinFactsSection pumpkin={pumpkin} plant={plant} />
+        <DeferredContent>
+          <MilestonesSection plantId={plant.id} pumpkinId={pumpkin.id} />
+          <PhotosSection plantId={plant.id} pumpkinId={pumpkin.id} />
+          <PumpkinFactsSection pumpkin={pumpkin} plant={plant} />
+        </DeferredContent>
       </ScrollBody>
     </Screen>
   );
