@@ -1,3 +1,5 @@
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+
 import { createMemoryDriver } from '@dev/testing/testDatabase';
 
 import { createDatabaseConnection } from './database';
@@ -26,6 +28,53 @@ it('keeps a write that was issued during a failing transaction', async () => {
   await Promise.allSettled([runFailingTransaction(), database.executeSql("insert into items values ('kept')", [])]);
 
   expect(await database.executeSql('select name from items', [])).toEqual([['kept']]);
+});
+
+it('hides the rows of a failing transaction from a read that was issued during it', async () => {
+  let read;
+
+  await Promise.allSettled([
+    database.runTransaction(async (transaction) => {
+      await transaction.executeSql("insert into items values ('rolled back')", []);
+      read = database.executeSql('select name from items', []);
+      await flushMicrotasks();
+      throw new Error('work failed');
+    }),
+  ]);
+
+  expect(await read).toEqual([]);
+});
+
+describe('while a read is running', () => {
+  let executeSql;
+
+  beforeEach(() => {
+    executeSql = jest.fn(() => new Promise(() => {}));
+    database = createDatabaseConnection({ executeSql });
+    void database.executeSql('select 1', []);
+  });
+
+  it('starts another read', async () => {
+    void database.executeSql('select 2', []);
+    await flushMicrotasks();
+
+    expect(executeSql).toHaveBeenLastCalledWith('select 2', []);
+  });
+
+  it('delays a statement that is not a read', async () => {
+    void database.executeSql('PRAGMA wal_checkpoint(TRUNCATE)', []);
+    await flushMicrotasks();
+
+    expect(executeSql).toHaveBeenLastCalledWith('select 1', []);
+  });
+
+  it('delays a transaction and the reads issued after it', async () => {
+    void database.runTransaction(async () => undefined);
+    void database.executeSql('select 2', []);
+    await flushMicrotasks();
+
+    expect(executeSql).toHaveBeenLastCalledWith('select 1', []);
+  });
 });
 
 it('reports a full disk, not the rollback that follows it', async () => {

@@ -1,5 +1,8 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+const MAX_CONCURRENT_READ_COUNT = 32;
+const READ_STATEMENT_PATTERN = /^select\b/i;
 
 export type SqlValue = string | number | null;
 
@@ -32,12 +35,16 @@ function createOrm(driver: SqlDriver): SqliteRemoteDatabase {
 }
 
 export function createDatabaseConnection(driver: SqlDriver): DatabaseConnection {
-  // Without the mutex, an unrelated statement could run inside a transaction and be rolled back with it.
-  const mutex = new Mutex();
+  // A readers-writer lock. Without it, an unrelated statement could run inside a transaction and be rolled back with it.
+  // Reads overlap because each makes several round trips to native code, and a commit repeats those of every screen.
+  const semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
   const commitListeners = new Set<() => void>();
 
-  const serializedDriver: SqlDriver = {
-    executeSql: (sql, params) => mutex.runExclusive(() => driver.executeSql(sql, params)),
+  const lockingDriver: SqlDriver = {
+    executeSql(sql, params) {
+      const permitCount = READ_STATEMENT_PATTERN.test(sql) ? 1 : MAX_CONCURRENT_READ_COUNT;
+      return semaphore.runExclusive(() => driver.executeSql(sql, params), permitCount);
+    },
   };
 
   const transaction: Database = {
@@ -60,10 +67,10 @@ export function createDatabaseConnection(driver: SqlDriver): DatabaseConnection 
   }
 
   return {
-    ...serializedDriver,
-    orm: createOrm(serializedDriver),
+    ...lockingDriver,
+    orm: createOrm(lockingDriver),
     async runTransaction(work) {
-      const result = await mutex.runExclusive(() => runAtomically(work));
+      const result = await semaphore.runExclusive(() => runAtomically(work), MAX_CONCURRENT_READ_COUNT);
       commitListeners.forEach((listener) => listener());
       return result;
     },
