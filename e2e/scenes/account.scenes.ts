@@ -10,11 +10,12 @@ import { defineScene } from '../support/scene';
 const WHOLE_SETTINGS_SCREEN = { height: 1700 };
 
 const records = { plant: [northPlot], pumpkin: [bertha] };
+const photo = buildPhoto();
 const invalidRecords = {
   plant: [buildPlant({ name: 'Wide meadow behind Mammoth Hollow Farm, east side' })],
   pumpkin: [bertha],
   measurement: [buildMeasurement({ pumpkinId: bertha.id, ccIn: 1500 })],
-  photo: [buildPhoto({ localUri: 'missing' })],
+  photo: [{ ...photo, localUri: photo.id }],
 };
 
 async function launchWithoutServer(device: Device, url: string, session = FAKE_SESSIONS.signedIn) {
@@ -82,7 +83,12 @@ defineScene(
 defineScene('account-settings-expired', (device) => launchWithoutServer(device, '/settings', FAKE_SESSIONS.expired));
 
 defineScene('account-settings-rejected', async (device) => {
-  await device.launchApp('/settings', { records: invalidRecords, account: await createAccount() });
+  await device.launchApp('/', { records: invalidRecords });
+  await device.page.evaluate(
+    (id) => globalThis.overtopServices.photoStorage.storeBytes(id, Uint8Array.of(0)),
+    photo.id,
+  );
+  await device.launchApp('/settings', { account: await createAccount() });
   await device.getText('failed to upload').waitFor();
 });
 
@@ -98,6 +104,10 @@ defineScene('account-sign-out-sheet', async (device) => {
   await device.pressControl('Sign out');
   await device.page.getByRole('dialog').waitFor();
 });
+
+defineScene('account-delete-data-expired', (device) =>
+  launchWithoutServer(device, '/delete-data', FAKE_SESSIONS.expired),
+);
 
 defineScene('account-delete-data-offline', async (device) => {
   await launchWithoutServer(device, '/delete-data');

@@ -22,11 +22,15 @@ export type HeadlessDevice = Awaited<ReturnType<typeof startHeadlessDevice>>;
 /** Runs the app's sync scheduler without screens. Its requests go to each of `serverUrls` in turn. */
 export async function startHeadlessDevice(session: Session, serverUrls: string[]) {
   const transports = serverUrls.map((url) => createHttpTransport(url, async () => new Blob([IMAGE_BYTES])));
-  let requestCount = 0;
+  const requestPaths: string[] = [];
   let failureCount = 0;
 
+  function sendRequest(request) {
+    requestPaths.push(request.path);
+    return transports[requestPaths.length % transports.length](request);
+  }
+
   const database = await createTestDatabase();
-  const sendRequest = (request) => transports[requestCount++ % transports.length](request);
   const context = await createSyncContext(sendRequest, session, database);
   const scheduler = createSyncScheduler(context, ({ records, photos }) => {
     if (records?.error || photos?.error) failureCount += 1;
@@ -36,9 +40,11 @@ export async function startHeadlessDevice(session: Session, serverUrls: string[]
   await scheduler.syncRecords();
 
   return {
+    api: context.api,
     database,
     scheduler,
     getFailureCount: () => failureCount,
+    countRequests: (requestPath: string) => requestPaths.filter((sentPath) => sentPath === requestPath).length,
 
     /** Saves a new photo with its file, and returns its id. */
     async savePhoto() {

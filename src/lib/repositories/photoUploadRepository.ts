@@ -7,7 +7,7 @@ import type { Photo } from '@/lib/domain/records';
 import { getRecord, listIds, storeRecords } from './recordStorage';
 import { queueChanges } from './recordWrites';
 
-/** An uploaded photo has no remoteKey after an edit by a device that had not received the key yet. */
+/** The server sets remoteKey to null if it has no file: in another account, or after an edit has undone a deletion. */
 const NEEDS_UPLOAD = and(isNotNull(photos.localUri), or(ne(photos.uploadState, 'uploaded'), isNull(photos.remoteKey)));
 
 /** Failed photos come last and in random order, so that one which always fails cannot block the others. */

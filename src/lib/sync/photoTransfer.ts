@@ -13,16 +13,12 @@ import type { SyncContext, SyncDependencies } from './syncContext';
 /** These errors concern one photo. Any other would also fail the photos after it. */
 const PHOTO_ERROR_CODES = ['invalid_image', 'image_too_large', 'photo_deleted'];
 
-async function markUploadFailed({ database }: SyncContext, photo: Photo): Promise<void> {
-  if (photo.uploadState !== 'failed') await updatePhotoDeviceFields(database, photo.id, { uploadState: 'failed' });
-}
-
-async function uploadPhotoFile(context: SyncContext, id: string): Promise<void> {
-  const { api, database, photoStorage, signal } = context;
+async function uploadPhotoFile({ api, database, photoStorage, signal }: SyncContext, id: string): Promise<void> {
   const photo = await getRecord(database, 'photo', id);
   if (!photo?.localUri) return;
   const uri = await photoStorage.resolveUri(photo.localUri);
-  if (uri === null) return markUploadFailed(context, photo);
+  // Android's cloud backup restores the records without their files, and no retry could upload those.
+  if (uri === null) return updatePhotoDeviceFields(database, id, { localUri: null });
 
   throwIfAborted(signal);
   try {
@@ -30,7 +26,7 @@ async function uploadPhotoFile(context: SyncContext, id: string): Promise<void> 
     await markPhotoUploaded(database, id, remoteKey);
   } catch (error) {
     throwIfAborted(signal);
-    await markUploadFailed(context, photo);
+    if (photo.uploadState !== 'failed') await updatePhotoDeviceFields(database, id, { uploadState: 'failed' });
     if (!hasErrorCode(error, ...PHOTO_ERROR_CODES)) throw error;
   }
 }

@@ -23,11 +23,12 @@ const FIRST_BATCH: PushBatch = { records: [], hasMore: true };
 
 /** Queues all local data and discards the cursor, which merges the device with whatever the account holds. */
 async function restartSync({ database, settings, ownerId }: SyncContext): Promise<void> {
-  const state = await getSyncState(database);
-  await requeueSettings(settings, state.ownerId !== ownerId);
+  const isNewOwner = (await getSyncState(database)).ownerId !== ownerId;
+  await requeueSettings(settings, isNewOwner);
   await database.runTransaction(async (transaction) => {
     await queueAllRecords(transaction);
-    await queueAllUploads(transaction);
+    // A null remoteKey reports each file that an account lacks, but a restored server can have a key without its file.
+    if (!isNewOwner) await queueAllUploads(transaction);
     await updateSyncState(transaction, { ownerId, cursor: null, lastSyncedAt: null });
   });
 }
