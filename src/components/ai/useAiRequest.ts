@@ -27,26 +27,31 @@ export function useAiRequest<Input, Result>(
   const { api } = useServices();
   const requireAccount = useRequireAccount();
   const [state, setState] = useState<AiRequestState>({ status: 'idle' });
+  // Null unless a request is pending. State alone would miss a second tap that arrives before the next render.
   const abortController = useRef<AbortController>(null);
 
   useEffect(() => () => abortController.current?.abort(), []);
 
+  function endRequest(nextState: AiRequestState): void {
+    abortController.current = null;
+    setState(nextState);
+  }
+
   async function sendRequest(input: Input): Promise<void> {
     Keyboard.dismiss();
-    if (!(await requireAccount())) return;
+    if (!(await requireAccount()) || abortController.current) return;
 
-    abortController.current?.abort();
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setState({ status: 'pending' });
     try {
       const result = await fetchResult(api, input, signal);
       throwIfAborted(signal);
-      setState({ status: 'idle' });
+      endRequest({ status: 'idle' });
       onResult(result, input);
     } catch (error) {
       if (signal.aborted) return;
-      setState({ status: 'failed', error, retry: () => sendRequest(input) });
+      endRequest({ status: 'failed', error, retry: () => sendRequest(input) });
       // The cached entitlement is outdated. Correcting it shows the Pro hub, which offers to restore the purchase.
       if (hasErrorCode(error, 'pro_required')) await refreshEntitlement(api).catch(console.warn);
     }
@@ -54,7 +59,7 @@ export function useAiRequest<Input, Result>(
 
   function resetRequest(): void {
     abortController.current?.abort();
-    setState({ status: 'idle' });
+    endRequest({ status: 'idle' });
   }
 
   return { state, send: sendRequest, reset: resetRequest };

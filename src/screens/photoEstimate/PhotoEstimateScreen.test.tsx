@@ -137,6 +137,19 @@ describe('the request', () => {
     });
   });
 
+  it('is sent once after a double tap', async () => {
+    const { server } = await openPhotoEstimate();
+    await annotatePhoto();
+    await pressControl('Yardstick', 'radio');
+    const button = screen.getByRole('button', { name: 'Estimate weight' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await settleApp();
+
+    expect(server.listRequests(ROUTE)).toHaveLength(1);
+  });
+
   it('is repeated unchanged by Retry', async () => {
     const { server } = await requestEstimate({ handleRequest: () => Promise.reject(new ApiError('timeout', '')) });
 
