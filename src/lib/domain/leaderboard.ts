@@ -1,6 +1,7 @@
 import { getYear } from './dates';
 import { getScaleWeightLb } from './pumpkinSummary';
 import type { Plant, Pumpkin, ResultType } from './records';
+import { getResultType } from './weighOff';
 
 interface PublishedResult {
   pumpkinId: string;
@@ -17,7 +18,6 @@ export function getResultSeasonYear(pumpkin: Pick<Pumpkin, 'weighOffDate'>, plan
 export function findPublishedEntry<Entry extends PublishedResult>(entries: Entry[], pumpkin: Pumpkin): Entry | null {
   const entry = entries.find(({ pumpkinId }) => pumpkinId === pumpkin.id);
   if (!entry) return null;
-  const isCurrent =
-    entry.weightLb === getScaleWeightLb(pumpkin) && entry.resultType === (pumpkin.resultType ?? 'official');
+  const isCurrent = entry.weightLb === getScaleWeightLb(pumpkin) && entry.resultType === getResultType(pumpkin);
   return isCurrent ? entry : null;
 }

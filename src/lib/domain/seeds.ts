@@ -3,6 +3,7 @@ import { getResultSeasonYear } from './leaderboard';
 import { parseGroupedNumber, roundToDigits } from './numbers';
 import type { Plant, Pumpkin, ResultType, Seed } from './records';
 import { filterByWords } from './textSearch';
+import { getResultType } from './weighOff';
 
 /** What growers write after the weight of a result that is not official. */
 const RESULT_MARKS: Record<ResultType, string> = { official: '', exhibition: 'EXH', damaged: 'DMG', unofficial: 'UOW' };
@@ -36,7 +37,7 @@ export function describeHarvestedSeed(
 ): Pick<Seed, 'label' | 'source' | 'year' | 'notes'> {
   const year = getResultSeasonYear(pumpkin, plant);
   const weightLb = pumpkin.actualWeightLb && roundToDigits(pumpkin.actualWeightLb, 1);
-  const labelParts = [weightLb, RESULT_MARKS[pumpkin.resultType ?? 'official'], displayName, year];
+  const labelParts = [weightLb, RESULT_MARKS[getResultType(pumpkin)], displayName, year];
   const cross = formatCross(plant.seedLabel, pumpkin.pollinatorLabel);
   return {
     label: labelParts.filter(Boolean).join(' '),

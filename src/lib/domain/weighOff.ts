@@ -1,6 +1,11 @@
 import type { EstimatedMeasurement } from './estimate';
 import { selectGrowthMeasurements } from './growth';
-import type { LocalDate } from './records';
+import type { LocalDate, Pumpkin, ResultType } from './records';
+
+/** A null resultType counts as official. */
+export function getResultType({ resultType }: Pick<Pumpkin, 'resultType'>): ResultType {
+  return resultType ?? 'official';
+}
 
 /** Returns the estimate that a scale weight is compared with. `measurements` is in date order. */
 export function findLastEstimate(

@@ -11,5 +11,6 @@ export function formatRank(rank: number, { formatNumber }: Pick<Formatter, 'form
 
 /** "today", "tomorrow" or "in 52 days" */
 export function describeCountdown(dayCount: number, { formatCount }: Formatter): string {
-  return ['today', 'tomorrow'][dayCount] ?? `in ${formatCount(dayCount, 'day')}`;
+  if (dayCount === 0) return 'today';
+  return dayCount === 1 ? 'tomorrow' : `in ${formatCount(dayCount, 'day')}`;
 }

@@ -9,6 +9,7 @@ import { Quantity } from '@/components/ui/Quantity';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Pumpkin } from '@/lib/domain/records';
+import { getResultType } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
 import { joinDetails } from '@/lib/format/text';
 
@@ -24,7 +25,7 @@ export interface PublicDetails {
 
 export function PublicDetailsCard({ pumpkin, weightLb, seasonYear }: PublicDetails): ReactElement {
   const { formatScaleWeight, weightUnit } = useFormatter();
-  const resultType = pumpkin.resultType ?? 'official';
+  const resultType = getResultType(pumpkin);
   return (
     <Card style={styles.card}>
       <View style={styles.result}>

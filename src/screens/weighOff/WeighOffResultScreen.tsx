@@ -15,7 +15,7 @@ import { findPumpkinCompetition } from '@/lib/domain/competitions';
 import { findPublishedEntry } from '@/lib/domain/leaderboard';
 import { countDaysAfterPollination, getScaleWeightLb } from '@/lib/domain/pumpkinSummary';
 import type { Pumpkin } from '@/lib/domain/records';
-import { calculateWeighOffDifferencePercent, findLastEstimate } from '@/lib/domain/weighOff';
+import { calculateWeighOffDifferencePercent, findLastEstimate, getResultType } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
 import { joinDetails, pluralizeNoun } from '@/lib/format/text';
 import { getBestOtherScaleWeightLb, type PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
@@ -25,9 +25,11 @@ import { useCompetitions } from '@/screens/competitions/useCompetitions';
 import { LeaderboardButton, ResultRows } from './ResultActions';
 import { ResultCard } from './ResultCard';
 
-function useResultBadge({ id, resultType, actualWeightLb }: Pumpkin): string | null {
+function useResultBadge(pumpkin: Pumpkin): string | null {
+  const { id, actualWeightLb } = pumpkin;
+  const resultType = getResultType(pumpkin);
   const query = useLocalQuery(['bestOtherScaleWeight', id], (database) => getBestOtherScaleWeightLb(database, id));
-  if (resultType !== null && resultType !== 'official') return RESULT_TYPE_LABELS[resultType];
+  if (resultType !== 'official') return RESULT_TYPE_LABELS[resultType];
   return query.isSuccess && (actualWeightLb ?? 0) > (query.data ?? 0) ? 'Personal best' : null;
 }
 

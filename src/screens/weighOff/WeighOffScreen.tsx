@@ -15,7 +15,7 @@ import { useForm } from '@/hooks/useForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { Pumpkin, ResultType } from '@/lib/domain/records';
-import { findLastEstimate } from '@/lib/domain/weighOff';
+import { findLastEstimate, getResultType } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
@@ -42,7 +42,7 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
     initialValues: {
       actualWeight: pumpkin.actualWeightLb === null ? '' : formatter.formatScaleWeight(pumpkin.actualWeightLb),
       weighOffDate: pumpkin.weighOffDate ?? defaultDate,
-      resultType: pumpkin.resultType ?? 'official',
+      resultType: getResultType(pumpkin),
     },
     schema: createWeighOffFormSchema(formatter, measurements.at(-1)?.date),
     async onSubmit({ fields: { weighOffDate, resultType }, changedFields, finish }) {
