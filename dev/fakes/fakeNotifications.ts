@@ -21,6 +21,7 @@ export function createFakeNotifications(): FakeNotifications {
     async reconcileSchedule(schedule) {
       fake.schedule = schedule;
     },
+    dismissDelivered: async () => undefined,
     subscribeToTaps: () => () => undefined,
     openSystemSettings: async () => undefined,
     openExactAlarmSettings: null,

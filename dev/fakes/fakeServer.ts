@@ -21,6 +21,11 @@ export function buildSyncResponse(overrides: Partial<SyncResponse> = {}): SyncRe
   return { serverTime, changes: [], cursor: 'epoch:0', hasMore: false, rejectedChanges: [], ...overrides };
 }
 
+/** The handler of a route that answers 401. */
+export function refuseToken(): never {
+  throw createResponseError(401, 'unauthorized', 'The token is missing, expired or revoked.');
+}
+
 const AUTH_TOKENS = { userId: FAKE_USER_ID, ...FAKE_TOKENS };
 
 /** Any credentials sign in to one fixed account, and a sync accepts everything. */

@@ -38,8 +38,11 @@ export function useClearDevice(): (nextSession?: Session) => Promise<void> {
       await photoStorage.deleteAllFiles();
       await sharing.deleteSharedFiles();
       await notifications.reconcileSchedule([]);
-      // From here on the client discards the old account's responses, so none can refill a cache.
+      await notifications.dismissDelivered();
+      await clearStores();
+      // The session is replaced last, so that an interrupted run leaves none of this account's data to the next one.
       await api.sessionStorage.saveSession(nextSession ?? null);
+      // Until then, a response for this account could still write to a store.
       await clearStores();
       queryClient.getMutationCache().clear();
       // The database connection is a query result too, and stays open.

@@ -4,22 +4,21 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { requestChoice } from '@/components/sheets/requestChoice';
 import { revokeTokens } from '@/lib/api/accountApi';
 import type { AuthTokens } from '@/lib/api/generated/types.gen';
-import type { Database } from '@/lib/db/database';
-import { getSyncState } from '@/lib/repositories/syncRepository';
+
 import { clearEntitlement } from '@/stores/entitlementStore';
 import { clearLeaderboardCache } from '@/stores/leaderboardStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { useClearDevice } from './useClearDevice';
-import { useDatabase } from './useDatabase';
+
 import { useServices } from './useServices';
 
-async function hasOtherOwner(database: Database, userId: string): Promise<boolean> {
+function hasOtherOwner(userId: string): boolean {
   const { account, expiredAccount } = useSessionStore.getState();
   // The server has already moved a guest's records to the new account.
   if (account?.email === null) return false;
-  const ownerId = (account ?? expiredAccount)?.userId ?? (await getSyncState(database)).ownerId;
-  return ownerId !== null && ownerId !== userId;
+  const owner = account ?? expiredAccount;
+  return owner !== null && owner.userId !== userId;
 }
 
 function requestMergeChoice(): Promise<'merge' | 'discard' | undefined> {
@@ -27,7 +26,12 @@ function requestMergeChoice(): Promise<'merge' | 'discard' | undefined> {
     title: 'Keep the garden on this phone?',
     message: 'It belongs to a different account from the one you are signing in to.',
     options: [
-      { value: 'merge', label: 'Add it to this account', description: 'Both gardens become one.', icon: Merge },
+      {
+        value: 'merge',
+        label: 'Add it to this account',
+        description: 'Both gardens become one. Only photos that are on this phone come along.',
+        icon: Merge,
+      },
       {
         value: 'discard',
         label: 'Remove it from this phone',
@@ -40,13 +44,12 @@ function requestMergeChoice(): Promise<'merge' | 'discard' | undefined> {
 
 /** Returns the function that signs the device in with new tokens. It resolves with false if the grower backs out. */
 export function useStartSession(): (tokens: AuthTokens, email: string | null) => Promise<boolean> {
-  const database = useDatabase();
   const { api } = useServices();
   const clearDevice = useClearDevice();
 
   return async ({ userId, accessToken, refreshToken }, email) => {
     const session = { account: { userId, email }, tokens: { accessToken, refreshToken } };
-    if (!(await hasOtherOwner(database, userId))) {
+    if (!hasOtherOwner(userId)) {
       await api.sessionStorage.saveSession(session);
       return true;
     }

@@ -12,7 +12,7 @@ import { NewerSchemaError } from '@/lib/db/migrateDatabase';
 import { openDatabase } from '@/lib/db/openDatabase';
 import { useEntitlementStore } from '@/stores/entitlementStore';
 import { useLeaderboardStore } from '@/stores/leaderboardStore';
-import { restoreSession } from '@/stores/sessionStore';
+import { expireMissingSession, restoreSession } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { FONT_FILES } from '@/theme/typography';
 
@@ -37,6 +37,7 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactEle
       restoreSession(services.api),
     ]);
     const database = await openDatabase(services.sqlDriver);
+    await expireMissingSession(database);
     database.subscribeToCommits(() => refreshLocalQueries(queryClient));
     return database;
   }

@@ -24,6 +24,8 @@ export interface Notifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Makes `schedule` the only pending notifications. Calls take effect in order. */
   reconcileSchedule(schedule: LocalNotification[]): Promise<void>;
+  /** Removes this app's delivered notifications from the notification list. */
+  dismissDelivered(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps(listener: (date: LocalDate) => void): () => void;
   openSystemSettings(): Promise<void>;
@@ -136,6 +138,7 @@ export function createNotifications(): Notifications {
     getPermission,
     requestPermission,
     reconcileSchedule: (schedule) => mutex.runExclusive(() => applySchedule(schedule)),
+    dismissDelivered: () => ExpoNotifications.dismissAllNotificationsAsync(),
     subscribeToTaps,
     openSystemSettings: openSettings,
     openExactAlarmSettings: needsExactAlarmConsent ? openExactAlarmSettings : null,

@@ -6,30 +6,27 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { Text } from '@/components/ui/Text';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useServices } from '@/hooks/useServices';
-import { useStartSession } from '@/hooks/useStartSession';
+
 import { signUp } from '@/lib/api/accountApi';
 
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { emailSchema, newPasswordSchema } from './credentialSchemas';
 import { RecoveryCodeFlow, type RecoveryCodeFormProps } from './RecoveryCodeFlow';
 import { useAccountForm } from './useAccountForm';
+import { useCredentialsRequest } from './useCredentialsRequest';
 
 const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
 function CreateAccountForm({ onRecoveryCode }: RecoveryCodeFormProps): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { api } = useServices();
-  const startSession = useStartSession();
+  const saveCredentials = useCredentialsRequest(onRecoveryCode);
   const passwordInput = useRef<TextInputHandle>(null);
   const form = useAccountForm({
     initialValues: { email, password: '' },
     schema: signUpSchema,
     fieldNamesByErrorCode: { email_taken: 'email' },
-    async onSubmit({ fields }) {
-      const response = await signUp(api, fields);
-      await startSession(response, fields.email);
-      onRecoveryCode(response.recoveryCode);
-    },
+    onSubmit: ({ fields }) => saveCredentials(fields, () => signUp(api, fields)),
   });
 
   return (

@@ -18,6 +18,7 @@ import { deleteAccount } from '@/lib/api/accountApi';
 import { describeApiError, type ApiError } from '@/lib/api/apiError';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAccount, useSessionStore } from '@/stores/sessionStore';
+import { showToast } from '@/stores/toastStore';
 
 import { useAccountForm } from './useAccountForm';
 
@@ -31,15 +32,22 @@ const confirmationSchema = z.object({
     .pipe(z.literal(CONFIRMATION_WORD, `Type the word ${CONFIRMATION_WORD}.`)),
 });
 
+/** A request without a response may have deleted the account. The next one then gets 401. */
 function describeDeletionError(error: ApiError): string {
-  if (error.kind === 'offline') return 'Deleting your account needs a connection. Nothing was deleted.';
+  if (error.kind === 'offline') return 'Deleting your account needs a connection. Nothing on this phone was deleted.';
   if (error.kind === 'timeout') return 'The server did not answer in time. Nothing on this phone was deleted.';
+  if (error.code === 'unauthorized') return 'This phone is no longer signed in. Tap again to delete what is on it.';
   return describeApiError(error);
+}
+
+function reportIncompleteDeletion(error: unknown): void {
+  console.warn(error);
+  showToast('Could not delete everything on this phone. Try again.', 'error');
 }
 
 function DeletionScope(): ReactElement {
   const account = useAccount();
-  const expiredEmail = useSessionStore((state) => state.expiredAccount?.email);
+  const expiredAccount = useSessionStore((state) => state.expiredAccount);
   return (
     <List>
       <Row icon={Smartphone} title="Everything on this phone" subtitle="All seasons, photos, reminders and settings." />
@@ -57,11 +65,11 @@ function DeletionScope(): ReactElement {
           subtitle="Each keeps its own copy until you delete it there."
         />
       )}
-      {Boolean(expiredEmail) && (
+      {expiredAccount && (
         <Row
           icon={Cloud}
           title="Not your backup"
-          subtitle={`This phone is signed out. If ${expiredEmail} still has a backup, sign in first to delete it.`}
+          subtitle={`This phone is signed out. If ${expiredAccount.email ?? 'your account'} still has a backup, sign in first to delete it.`}
         />
       )}
     </List>
@@ -78,8 +86,7 @@ export function DeleteDataScreen(): ReactElement {
     describeError: describeDeletionError,
     async onSubmit({ finish }) {
       if (account) await deleteAccount(api);
-      await clearDevice();
-      finish();
+      await clearDevice().then(() => finish(), reportIncompleteDeletion);
     },
   });
 

@@ -7,13 +7,14 @@ import { TextField } from '@/components/forms/TextField';
 import { Text } from '@/components/ui/Text';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useServices } from '@/hooks/useServices';
-import { useStartSession } from '@/hooks/useStartSession';
+
 import { resetPassword } from '@/lib/api/accountApi';
 
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { emailSchema, newPasswordSchema } from './credentialSchemas';
 import { RecoveryCodeFlow, type RecoveryCodeFormProps } from './RecoveryCodeFlow';
 import { useAccountForm } from './useAccountForm';
+import { useCredentialsRequest } from './useCredentialsRequest';
 
 const resetSchema = z.object({
   email: emailSchema,
@@ -24,18 +25,15 @@ const resetSchema = z.object({
 function ForgotPasswordForm({ onRecoveryCode }: RecoveryCodeFormProps): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const { api } = useServices();
-  const startSession = useStartSession();
+  const saveCredentials = useCredentialsRequest(onRecoveryCode);
   const codeInput = useRef<TextInputHandle>(null);
   const passwordInput = useRef<TextInputHandle>(null);
   const form = useAccountForm({
     initialValues: { email, recoveryCode: '', newPassword: '' },
     schema: resetSchema,
     fieldNamesByErrorCode: { invalid_recovery_code: 'recoveryCode' },
-    async onSubmit({ fields }) {
-      const response = await resetPassword(api, fields);
-      await startSession(response, fields.email);
-      onRecoveryCode(response.recoveryCode);
-    },
+    onSubmit: ({ fields }) =>
+      saveCredentials({ email: fields.email, password: fields.newPassword }, () => resetPassword(api, fields)),
   });
 
   return (

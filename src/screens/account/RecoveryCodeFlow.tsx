@@ -16,6 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { goBack } from '@/navigation/goBack';
+import { showToast } from '@/stores/toastStore';
 
 export interface RecoveryCodeFormProps {
   onRecoveryCode: (recoveryCode: string) => void;
@@ -75,7 +76,15 @@ function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElem
 /** A form, and then the recovery code that it obtained. The code stays out of the URL and of storage. */
 export function RecoveryCodeFlow({ Form }: { Form: (props: RecoveryCodeFormProps) => ReactElement }): ReactElement {
   const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
-  if (recoveryCode === null) return <Form onRecoveryCode={setRecoveryCode} />;
+  const navigation = useNavigation();
+
+  /** The grower can close the form during its request. The server has then issued a code that nobody sees. */
+  function showRecoveryCode(newCode: string): void {
+    if (navigation.isFocused()) setRecoveryCode(newCode);
+    else showToast('You left before your recovery code was shown. Get a new one in Settings.', 'error');
+  }
+
+  if (recoveryCode === null) return <Form onRecoveryCode={showRecoveryCode} />;
   return <RecoveryCodeView recoveryCode={recoveryCode} />;
 }
 

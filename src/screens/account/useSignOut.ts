@@ -7,7 +7,9 @@ import { useServices } from '@/hooks/useServices';
 import { useSyncScheduler } from '@/hooks/useSyncScheduler';
 import { revokeTokens } from '@/lib/api/accountApi';
 import { getBackupSummary } from '@/lib/sync/backupSummary';
+import { hasAccount } from '@/stores/sessionStore';
 import { settingsReplica } from '@/stores/settingsStore';
+import { showToast } from '@/stores/toastStore';
 
 import { formatPendingCounts } from './pendingCounts';
 
@@ -39,6 +41,9 @@ export function useSignOut(): AsyncAction<[]> {
   return useAsyncAction(async () => {
     // A failed sync leaves its changes queued, and the confirmation reports them.
     await Promise.allSettled([scheduler.syncRecordsAndPhotos()]);
+    // The sync can reveal that another device has deleted the account. This device then has the only copy.
+    if (!hasAccount()) return showToast('You were already signed out. Your garden stays on this phone.', 'error');
+
     const summary = await getBackupSummary(database, settingsReplica.getVersion()?.status);
     const changeCount = summary.pendingChangeCount + summary.rejectedChangeCount;
     const pendingCounts = formatPendingCounts(changeCount, summary.pendingPhotoCount, formatter);
