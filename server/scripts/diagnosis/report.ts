@@ -1,4 +1,3 @@
-import { printResult } from '../../benchmark/measure';
 import type { DiagnosisResult } from '../../src/features/diagnosis/routes';
 
 export interface LabelledResult {
@@ -28,7 +27,7 @@ function isUncertain({ result }: LabelledResult): boolean {
 function printShare(title: string, results: LabelledResult[], isCounted: (result: LabelledResult) => boolean): void {
   if (results.length === 0) return;
   const count = results.filter(isCounted).length;
-  printResult(title, `${((100 * count) / results.length).toFixed(1)}% (${count} of ${results.length})`);
+  console.log(`${title.padEnd(60)} ${((100 * count) / results.length).toFixed(1)}% (${count} of ${results.length})`);
 }
 
 export function printAccuracy(title: string, results: LabelledResult[]): void {
