@@ -45,6 +45,14 @@ describe('forecastWeight', () => {
     expect(forecastWeight(buildDailySamples(35), 100).weightLb).toBeGreaterThan(1400);
   });
 
+  it('forecasts over 5 lb a day for the ten days after a week of 11 lb a day that ends on day 90', () => {
+    expect(forecastWeight(buildSamples({ 76: 1850, 83: 1940, 90: 2020 }), 100).weightLb).toBeGreaterThan(2070);
+  });
+
+  it('forecasts under 1 lb a day for a pumpkin that stalled from day 73 to day 80', () => {
+    expect(forecastWeight(buildSamples({ 73: 1500, 80: 1500 }), 100).weightLb).toBeLessThan(1520);
+  });
+
   it('keeps the latest weight for a shrinking pumpkin', () => {
     expect(forecastWeight(buildDailySamples(-5), 100).weightLb).toBe(916);
   });
@@ -62,6 +70,13 @@ describe('forecastWeight', () => {
     const oneInchOver = forecastWeight(buildSamples({ ...earlierWeights, 50: 924 }), 100);
 
     expect(oneInchOver.weightLb / exact.weightLb).toBeLessThan(1.03);
+  });
+
+  it('moves by under 2% for an inch of tape error on day 90', () => {
+    const exact = forecastWeight(buildSamples({ 87: 1990, 90: 2000 }), 115);
+    const oneInchOver = forecastWeight(buildSamples({ 87: 1990, 90: 2013 }), 115);
+
+    expect(oneInchOver.weightLb / exact.weightLb).toBeLessThan(1.02);
   });
 
   it.each([55, 60])('case 19: gives the latest 1,000 lb of day 60 for a target of day %i', (targetDay) => {

@@ -6,8 +6,10 @@ export const MIN_FORECAST_DAY = 30;
 /** The recent gain comes from this many days, and from one older sample if they span under MIN_TREND_DAY_COUNT. */
 const TREND_DAY_COUNT = 10;
 const MIN_TREND_DAY_COUNT = 5;
-/** The squared ratio of tape error (about 12 lb) to the spread of final weights at one current weight (about 400 lb). */
-const RIDGE_PENALTY = 0.03 ** 2;
+const TAPE_ERROR_LB = 12;
+// How much pumpkins of one age and weight differ. Late in the season the spread of their gains is what counts.
+const FINAL_WEIGHT_SPREAD_LB = 400;
+const DAILY_GAIN_SPREAD_LB = 5;
 
 const MARGIN_PER_GAIN = 0.25;
 /** A share of the current weight, which widens like a random walk: with the square root of the days ahead. */
@@ -43,19 +45,29 @@ function selectRecentSamples(sortedSamples: GrowthSample[], latestDay: number): 
   return sortedSamples.filter((sample) => sample.daysAfterPollination >= startDay);
 }
 
+/** Returns the squared ratio of tape error to the spread of slopes on `day`. */
+function calculateRidgePenalty(day: number, curve: GrowthCurve): number {
+  const dailyMaturity = calculateMaturity(day, curve) - calculateMaturity(day - 1, curve);
+  const slopeSpreadLb = Math.max(FINAL_WEIGHT_SPREAD_LB, DAILY_GAIN_SPREAD_LB / dailyMaturity);
+  // Years after pollination dailyMaturity underflows to 0, and a penalty of 0 would make the slope 0 / 0.
+  return Math.max(Number.EPSILON, (TAPE_ERROR_LB / slopeSpreadLb) ** 2);
+}
+
 /**
- * Returns the slope of weight against maturity, by ridge regression towards priorSlopeLb. The prior prevails where
- * `samples` are too few or too close together to tell growth from tape error.
+ * Returns the slope of weight against maturity, by ridge regression towards the slope of a typical pumpkin of
+ * latestSample's age and weight. That prior prevails where `samples` cannot tell growth from tape error.
  */
-function fitSlopeLb(samples: GrowthSample[], priorSlopeLb: number, curve: GrowthCurve): number {
+function fitSlopeLb(samples: GrowthSample[], latestSample: GrowthSample, curve: GrowthCurve): number {
+  const priorSlopeLb = latestSample.weightLb / calculateMaturity(latestSample.daysAfterPollination, curve);
+  const ridgePenalty = calculateRidgePenalty(latestSample.daysAfterPollination, curve);
   const points = samples.map(({ daysAfterPollination, weightLb }) => ({
     maturity: calculateMaturity(daysAfterPollination, curve),
     weightLb,
   }));
   const meanMaturity = points.reduce((sum, { maturity }) => sum + maturity, 0) / points.length;
 
-  let sumOfProducts = RIDGE_PENALTY * priorSlopeLb;
-  let sumOfSquares = RIDGE_PENALTY;
+  let sumOfProducts = ridgePenalty * priorSlopeLb;
+  let sumOfSquares = ridgePenalty;
   for (const { maturity, weightLb } of points) {
     sumOfProducts += (maturity - meanMaturity) * weightLb;
     sumOfSquares += (maturity - meanMaturity) ** 2;
@@ -79,7 +91,7 @@ export function forecastWeight(
   const { daysAfterPollination: latestDay, weightLb: latestWeightLb } = latestSample;
   const targetDay = Math.max(latestDay, targetDaysAfterPollination);
   const latestMaturity = calculateMaturity(latestDay, curve);
-  const slopeLb = fitSlopeLb(selectRecentSamples(sortedSamples, latestDay), latestWeightLb / latestMaturity, curve);
+  const slopeLb = fitSlopeLb(selectRecentSamples(sortedSamples, latestDay), latestSample, curve);
   const gainLb = Math.max(0, slopeLb) * (calculateMaturity(targetDay, curve) - latestMaturity);
   const marginLb = MARGIN_PER_GAIN * gainLb + MARGIN_PER_ROOT_DAY * latestWeightLb * Math.sqrt(targetDay - latestDay);
 
