@@ -8,7 +8,7 @@ export interface TimelineEvent extends Pick<Milestone, 'type' | 'date' | 'pumpki
   id: string | null;
 }
 
-interface TimelineSource {
+export interface TimelineSource {
   plant: Plant;
   pumpkins: Pumpkin[];
   milestones: Milestone[];
@@ -63,6 +63,18 @@ export function buildTimeline(source: TimelineSource, pumpkinId?: string): Timel
   return [...recordedEvents, ...unrecordedEvents]
     .filter((event) => pumpkinId === undefined || belongsToPumpkin(event, pumpkinId))
     .sort(compareEvents);
+}
+
+/** Returns, with its new date, each milestone that shared a plant's or a pumpkin's date which differs in `current`. */
+export function listMovedMilestones(previous: TimelineSource, current: TimelineSource): Milestone[] {
+  const previousEvents = listDerivedEvents(previous);
+  const currentEvents = listDerivedEvents(current);
+  return previous.milestones.flatMap((milestone) => {
+    const recorded = { ...milestone, pumpkinId: inferPumpkinId(milestone, previous.pumpkins, previousEvents) };
+    const previousDate = previousEvents.find((derived) => isDuplicate(derived, recorded))?.date;
+    const date = currentEvents.find((derived) => isDuplicate(derived, recorded))?.date ?? milestone.date;
+    return previousDate === milestone.date && date !== milestone.date ? { ...milestone, date } : [];
+  });
 }
 
 /** Identifies an event within its plant's timeline. */

@@ -10,6 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecord } from '@/hooks/useRecord';
 import type { Plant } from '@/lib/domain/records';
 import { countPlantDependents, deleteWithDependents } from '@/lib/repositories/deleteCascade';
+import { updateWithMilestones } from '@/lib/repositories/milestoneRepository';
 import { listRecords } from '@/lib/repositories/recordStorage';
 import { updateRecord } from '@/lib/repositories/recordWrites';
 import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
@@ -31,7 +32,9 @@ function EditPlantForm({ plant }: { plant: Plant }): ReactElement {
     initialValues,
     schema: plantFormSchema,
     async onSubmit({ changedFields, finish }) {
-      await updateRecord(database, 'plant', plant.id, changedFields);
+      await updateWithMilestones(database, plant.id, (transaction) =>
+        updateRecord(transaction, 'plant', plant.id, changedFields),
+      );
       if (changedFields.seasonYear !== undefined) selectSeason(changedFields.seasonYear);
       finish(returnToGarden);
     },
