@@ -19,7 +19,7 @@ import { MAX_TEXT_LENGTH } from '@/lib/domain/limits';
 import { toAttachments } from '@/lib/domain/photos';
 import type { Draft, JournalEntry } from '@/lib/domain/records';
 import { saveJournalEntry } from '@/lib/repositories/journalRepository';
-import { listIds } from '@/lib/repositories/recordStorage';
+import { getRecord, listIds } from '@/lib/repositories/recordStorage';
 
 const entryFormSchema = z
   .object({
@@ -47,7 +47,10 @@ function EntryForm({ entry, isNew = false }: EntryFormProps): ReactElement {
     initialValues: storedValues,
     schema: entryFormSchema,
     async onSubmit({ fields, changedFields, finish }) {
-      await saveJournalEntry(database, photoStorage, { ...storedValues, ...(isNew ? fields : changedFields) });
+      const draft = { ...storedValues, ...(isNew ? fields : changedFields) };
+      // A link to a plant that sync has deleted would make the next cascade delete the entry's photos.
+      const plant = draft.plantId === null ? null : await getRecord(database, 'plant', draft.plantId);
+      await saveJournalEntry(database, photoStorage, { ...draft, plantId: plant?.id ?? null });
       finish();
     },
   });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import { deleteWithDependents } from '@/lib/repositories/deleteCascade';
 import { listRecords } from '@/lib/repositories/recordStorage';
 import { buildJournalEntry, buildPlant } from '@dev/testing/builders';
 import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
@@ -33,6 +34,17 @@ it('asks for text or a photo', async () => {
   await pressControl('Save entry');
 
   expect(screen.getByText('Write something, or add a photo.')).toBeOnTheScreen();
+});
+
+it('saves the photo for the whole patch when the plant is deleted while the form is open', async () => {
+  const { database } = await renderApp(`/journal/new?plantId=${plant.id}`, { records: { plant: [plant] } });
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
+
+  await act(() => deleteWithDependents(database, 'plant', [plant.id]));
+  await pressControl('Save entry');
+
+  expect(await listRecords(database, 'photo')).toMatchObject([{ plantId: null }]);
 });
 
 it('filters by plant', async () => {
