@@ -76,8 +76,6 @@ test("a grower's spreadsheet fills the empty Garden", async ({ device }) => {
 
   await device.pressControl('Import a spreadsheet');
   await chooseFile(device, 'patch.csv', 'My patch\n\nName;Date;Circ;Side to side;EE\nBertha;5.8.2026;381;254;228,6');
-  await device.pressControl('Aug 5', 'radio');
-  await device.pressControl('cm', 'radio');
   await device.pressControl('Import 1 measurement');
   await device.pressControl('See your garden');
 

@@ -5,7 +5,7 @@ import { longNameGarden, longNamePumpkin, sampleGarden } from '../support/sample
 import { defineScene } from '../support/scene';
 
 const HEADER = 'Pumpkin,Date,CC (in),SS (in),ST (in)';
-const OPEN_FILE = 'Name;Date;Circ;Side to side;EE\nBertha;5.8.2026;381;254;228,6\nBertha;7.8.2026;388;258;231';
+const OPEN_FILE = 'Name;Date;Circ;Side to side;EE\nBertha;5/8/2026;221;144;138,6\nBertha;7/8/2026;228;148;141';
 const UNNAMED_FILE = 'Date,CC (in),SS,ST\n2026-08-05,150,100,90';
 const MIXED_FILE = [
   HEADER,

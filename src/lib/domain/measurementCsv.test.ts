@@ -61,6 +61,8 @@ describe('variants of a clean file', () => {
     ['8/5/2026 10:15 PM', '8/20/2026 07:00:00'],
     ['2026-08-05T22:15:00-06:00', '2026-08-20T00:00:00.000Z'],
     ['46239', '46254'],
+    ['5th of August 2026', '8/20/2026 7:30 a.m.'],
+    ['2026/08/05 7:00:00 AM EDT', '2026/08/20 19:00:00 GMT+2'],
   ])('reads the dates %s and %s', (firstDate, secondDate) => {
     const text = CLEAN_FILE.replace('2026-08-05', `"${firstDate}"`).replace('2026-08-20', `"${secondDate}"`);
 
@@ -106,7 +108,28 @@ describe('PumpkinPal', () => {
   });
 });
 
+describe('pollination date', () => {
+  it('follows from a column of days after pollination', () => {
+    const { rows } = parseLines(`${HEADER},DAP`, 'P1,2026-08-05,150,100,90,46');
+
+    expect(rows).toMatchObject([{ pollinationDate: '2026-06-20' }]);
+  });
+
+  it.each(['', '-3', '46239', '#VALUE!'])('stays empty for %j days after pollination', (dayCountText) => {
+    const { rows } = parseLines(`${HEADER},DAP`, `P1,2026-08-05,150,100,90,${dayCountText}`);
+
+    expect(rows).toMatchObject([{ pollinationDate: null }]);
+  });
+});
+
 describe('problems', () => {
+  it('leaves out a row whose unquoted decimal comma pushes a length into an empty column', () => {
+    expect(parseLines(`${HEADER},Notes`, 'P1,2026-08-05,150,5,100,90')).toMatchObject({
+      measurements: [],
+      errors: [{ rowNumber: 2, message: 'A decimal comma seems to have split a length in two. Write it like 93.5.' }],
+    });
+  });
+
   it.each([
     ['P3,2026-09-02,150,100,90', 'The date 2026-09-02 is in the future.'],
     ['P3,2026-02-30,150,100,90', '“2026-02-30” is not a calendar date. Write it like 2026-08-25.'],

@@ -1,12 +1,15 @@
 import { joinWithAnd } from '@/lib/format/text';
 
+import { parseDateCell, type DateCell } from './csv/dateCells';
+import { inferDateOrder } from './csv/dateOrder';
 import { createDateReader } from './csv/dateReader';
 import { REQUIRED_ROLES } from './csv/headers';
+import { inferLengthUnit } from './csv/inferLengthUnit';
 import { getCell, resolveLayout, type CsvColumn, type Layout } from './csv/layout';
 import { readMeasurementRow } from './csv/measurementRow';
 import { ROLE_NAMES } from './csv/messages';
 import { selectDataRows, selectLastRowPerDay, sortByRowNumber } from './csv/rowSelection';
-import { findTable, MAX_ROW_COUNT, type TableRow } from './csv/table';
+import { findTable, MAX_ROW_COUNT, type Table, type TableRow } from './csv/table';
 import type { CsvAnswers, CsvMeasurement, CsvQuestion, MeasurementRow, RowError } from './csv/types';
 import { toLocalDate } from './dates';
 import type { LocalDate } from './records';
@@ -22,8 +25,10 @@ export interface MeasurementCsv {
   errors: RowError[];
   /** `measurements`, each with its row number and optional columns. */
   rows: MeasurementRow[];
-  /** What the file leaves open, including what the options have answered. */
+  /** What the file does not state, including what the options or inferredAnswers have answered. */
   questions: CsvQuestion[];
+  /** What the file's values make evident. The options take precedence. */
+  inferredAnswers: CsvAnswers;
   /** The choices for a question about a column. */
   unnamedColumns: CsvColumn[];
   /** No answer can make the file readable. Its one error says why. */
@@ -32,14 +37,27 @@ export interface MeasurementCsv {
 
 function rejectFile(rowNumber: number, message: string): MeasurementCsv {
   const errors = [{ rowNumber, message }];
-  return { measurements: [], errors, rows: [], questions: [], unnamedColumns: [], isFileRejected: true };
+  return {
+    measurements: [],
+    errors,
+    rows: [],
+    questions: [],
+    inferredAnswers: {},
+    unnamedColumns: [],
+    isFileRejected: true,
+  };
+}
+
+function listDateCells(rows: TableRow[], layout: Layout): DateCell[] {
+  const texts = rows.flatMap((row) => [getCell(row, layout, 'date'), getCell(row, layout, 'pollinationDate')]);
+  return [...new Set(texts)].flatMap((text) => parseDateCell(text) ?? []);
 }
 
 function readRows(
-  tableRows: TableRow[],
+  table: Table,
   layout: Layout,
-  { today = toLocalDate(new Date()), ...answers }: MeasurementCsvOptions,
-): Pick<MeasurementCsv, 'rows' | 'errors' | 'questions'> {
+  { today = toLocalDate(new Date()), ...givenAnswers }: MeasurementCsvOptions,
+): Pick<MeasurementCsv, 'rows' | 'errors' | 'questions' | 'inferredAnswers'> {
   const rows: MeasurementRow[] = [];
   const errors: RowError[] = [];
   const questions: CsvQuestion[] = [];
@@ -48,24 +66,35 @@ function readRows(
     if (!questions.some(({ topic }) => topic === question.topic)) questions.push(question);
   }
 
+  const dateCells = listDateCells(table.rows, layout);
+  const inferredAnswers = {
+    dateOrder: inferDateOrder(dateCells, table.delimiter),
+    lengthUnit: inferLengthUnit(table.rows, layout, table.titleText),
+  };
+  const answers = {
+    ...givenAnswers,
+    dateOrder: givenAnswers.dateOrder ?? inferredAnswers.dateOrder,
+    lengthUnit: givenAnswers.lengthUnit ?? inferredAnswers.lengthUnit,
+  };
+
   const readDate = createDateReader({
-    texts: tableRows.flatMap((row) => [getCell(row, layout, 'date'), getCell(row, layout, 'pollinationDate')]),
-    knownOrder: layout.knownDateOrder,
+    cells: dateCells,
+    statedOrder: layout.statedDateOrder,
     answers,
     onQuestion: addQuestion,
   });
   const context = { layout, answers, today, readDate, onQuestion: addQuestion };
-  for (const tableRow of tableRows) {
+  for (const tableRow of table.rows) {
     const result = readMeasurementRow(tableRow, context);
     if ('problem' in result) errors.push({ rowNumber: tableRow.rowNumber, message: result.problem });
     else rows.push(result.value);
   }
-  return { rows, errors, questions };
+  return { rows, errors, questions, inferredAnswers };
 }
 
 /**
- * Reads measurements from a spreadsheet saved as CSV. It does not guess: a row that depends on an unanswered question
- * yields an error and no measurement.
+ * Reads measurements from a spreadsheet saved as CSV. It does not guess: a row that depends on a question which
+ * neither the file's values nor `options` answer yields an error and no measurement.
  */
 export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions = {}): MeasurementCsv {
   if (text.trim() === '') return rejectFile(1, 'The file is empty.');
@@ -91,7 +120,7 @@ export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions
   }
 
   const dataRows = selectDataRows(table, layout);
-  const parsedRows = readRows(dataRows.rows, layout, options);
+  const parsedRows = readRows({ ...table, rows: dataRows.rows }, layout, options);
   const { rows, errors: duplicateErrors } = selectLastRowPerDay(parsedRows.rows);
   const errors = sortByRowNumber([...dataRows.errors, ...parsedRows.errors, ...duplicateErrors]);
   if (rows.length === 0 && errors.length === 0) {
@@ -102,6 +131,7 @@ export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions
     errors,
     rows,
     questions: [...columnQuestions, ...parsedRows.questions],
+    inferredAnswers: parsedRows.inferredAnswers,
     unnamedColumns,
     isFileRejected: false,
   };

@@ -28,10 +28,11 @@ export interface CsvImport {
 export function useCsvImport(text: string, garden: GardenIndex): CsvImport {
   const database = useDatabase();
   const today = useToday();
-  const [answers, setAnswers] = useState<CsvAnswers>({});
+  const [givenAnswers, setGivenAnswers] = useState<CsvAnswers>({});
   const [choices, setChoices] = useState<CsvImportRequest['choices']>({});
 
-  const csv = useMemo(() => parseMeasurementCsv(text, { ...answers, today }), [text, answers, today]);
+  const csv = useMemo(() => parseMeasurementCsv(text, { ...givenAnswers, today }), [text, givenAnswers, today]);
+  const answers = { ...csv.inferredAnswers, ...givenAnswers };
   const seriesList = useMemo(() => listPumpkinSeries(csv.rows), [csv]);
   const plans = useMemo(
     () => planCsvImport({ seriesList, choices, today }, garden),
@@ -41,7 +42,7 @@ export function useCsvImport(text: string, garden: GardenIndex): CsvImport {
   return {
     csv,
     answers,
-    updateAnswers: (changes) => setAnswers((previous) => ({ ...previous, ...changes })),
+    updateAnswers: (changes) => setGivenAnswers((previous) => ({ ...previous, ...changes })),
     hasOpenQuestions: !csv.questions.every((question) => isQuestionAnswered(question, answers)),
     choices,
     updateChoice: (seriesKey, changes) =>

@@ -43,7 +43,10 @@ const MONTH_PATTERNS = [
 
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/;
 /** A UTC time other than midnight does not match, because its calendar date depends on where it was taken. */
-const TIME_PATTERN = /(t|,?\s+(at )?)(00:00(:00(\.0+)?)?z|\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]m|[+-]\d\d:?\d\d)?)$/;
+const TIME_PATTERN =
+  /(t|,?\s+(at )?)(00:00(:00(\.0+)?)?z|\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s*([ap]\.?m\.?|[+-]\d\d:?\d\d)?)$/;
+/** "EDT", "CEST" or "GMT+2" after a local time, as in the timestamps of an online form. */
+const TIME_ZONE_PATTERN = / ([a-z]{1,2}[sd]t|[cew]et|gmt([+-][\d:]+)?)$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})\.?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const SERIAL_NUMBER_PATTERN = /^([3-6]\d{4})([.,]\d+)?$/;
@@ -97,7 +100,7 @@ function parseNumericDate(text: string): DateReadings | null {
 }
 
 function parseMonthNameDate(text: string): DateReadings | null {
-  const words = text.replace(/(\d)(st|nd|rd|th)\b/, '$1').match(/\d+|[a-z]+/g) ?? [];
+  const words = text.replace(/(\d)(st|nd|rd|th)( of)?\b/, '$1').match(/\d+|[a-z]+/g) ?? [];
   const match = MONTH_NAME_PATTERN.exec(words.join(' '));
   if (!match) return null;
   const month = String(MONTH_PATTERNS.findIndex((pattern) => pattern.test(match[2] ?? '')) + 1);
@@ -110,7 +113,7 @@ function parseMonthNameDate(text: string): DateReadings | null {
 /** Returns every date that `text` can mean, or null if it means none. A weekday and a time of day are ignored. */
 export function parseDateCell(text: string): DateCell | null {
   if (text.length > MAX_VALUE_LENGTH) return null;
-  const dateText = foldText(text).replace(WEEKDAY_PATTERN, '').replace(TIME_PATTERN, '');
+  const dateText = foldText(text).replace(WEEKDAY_PATTERN, '').replace(TIME_ZONE_PATTERN, '').replace(TIME_PATTERN, '');
   const readings =
     parseYearFirstDate(dateText) ??
     parseSerialNumber(dateText) ??

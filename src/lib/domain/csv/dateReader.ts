@@ -1,16 +1,16 @@
 import type { LocalDate } from '@/lib/domain/records';
 
 import { quoteCell } from './cellText';
-import { buildDate, DATE_ORDERS, parseDateCell, type DateCell, type DateOrder } from './dateCells';
+import { buildDate, type DateCell, type DateOrder } from './dateCells';
+import { listPossibleOrders } from './dateOrder';
 import type { CellResult, CsvAnswers, CsvQuestion } from './types';
 
 const LAST_MONTH_OF_SOUTHERN_SEASON = '06';
 
 interface DateReaderOptions {
   /** Every date cell of the file. Together they may rule out all orders but one. */
-  texts: string[];
-  /** The order of the app that wrote the file, if that is known. */
-  knownOrder: DateOrder | null;
+  cells: DateCell[];
+  statedOrder: DateOrder | null;
   answers: CsvAnswers;
   onQuestion: (question: CsvQuestion) => void;
 }
@@ -22,17 +22,9 @@ function getMonthText(date: LocalDate): string {
   return date.slice(5, 7);
 }
 
-function listPossibleOrders(cells: DateCell[], knownOrder: DateOrder | null): readonly DateOrder[] {
-  const orders = DATE_ORDERS.filter((order) => cells.every((cell) => cell.dateByOrder[order] !== null));
-  if (knownOrder && orders.includes(knownOrder)) return [knownOrder];
-  // A file that mixes orders rules none out.
-  return orders.length > 0 ? orders : DATE_ORDERS;
-}
-
-export function createDateReader({ texts, knownOrder, answers, onQuestion }: DateReaderOptions): DateReader {
-  const cellsByText = new Map([...new Set(texts)].map((text) => [text, parseDateCell(text)]));
-  const cells = [...cellsByText.values()].filter((cell) => cell !== null);
-  const possibleOrders = listPossibleOrders(cells, knownOrder);
+export function createDateReader({ cells, statedOrder, answers, onQuestion }: DateReaderOptions): DateReader {
+  const cellsByText = new Map(cells.map((cell) => [cell.text, cell]));
+  const possibleOrders = listPossibleOrders(cells, statedOrder);
 
   function resolveOrder(cell: DateCell): LocalDate | null {
     const dates = possibleOrders.flatMap((order) => cell.dateByOrder[order] ?? []);

@@ -1,9 +1,13 @@
 import { foldText, MAX_VALUE_LENGTH } from './cellText';
+import { DATE_ORDERS, type DateOrder } from './dateCells';
 import { parseUnit, type FileUnit } from './lengthCells';
 
 /** Matched against a header's letters and digits, without its unit. A role's earlier pattern beats its later one. */
 const HEADER_PATTERNS = {
-  date: [/^(date|datum|fecha|datetime|datemeasured|measure(ment|d)?date|measuredon)$/, /^(measured|timestamp|when)$/],
+  date: [
+    /^(date(time|measured|ofmeasurement)?|datum|fecha|measure(ment|d)?date|measuredon)$/,
+    /^(measured|timestamp|when)$/,
+  ],
   ccIn: [/^(cc|cir|circ|circum|circumf|circumfe?r[ea]nce|girth|umfang|circonference|omtrek)+$/, /^c$/],
   ssIn: [/^(ss|s2s|sts|stos|side(to|2)?side)+$/],
   stIn: [/^(st|sb|stb|stem(to|2)?blossom(end)?|blossomtostem|ee|e2e|ete|etoe|end(to|2)?end|fb|ftb|front(to|2)?back)+$/],
@@ -13,6 +17,9 @@ const HEADER_PATTERNS = {
   plantName: [/^plant(name)?$/],
   seasonYear: [/^(season|year|seasonyear)$/],
   pollinationDate: [/^(pollinat(ed|ion)(date|on)?|datepollinated)$/],
+  daysAfterPollination: [/^(dap|days(after|since)pollination)$/],
+  weight: [/^((est|estimated|ott)?(weight|wt)|estimate|gewicht)(lbs?|kgs?)?$/, /^(est)?(lbs?|kgs?|pounds)$/],
+  notes: [/^(notes?|comments?|remarks?)$/],
   unit: [/^(measurement|length)?units?$/],
   source: [/^source$/],
   confidence: [/^confidence$/],
@@ -24,10 +31,14 @@ export const COLUMN_ROLES = Object.keys(HEADER_PATTERNS) as ColumnRole[];
 export const REQUIRED_ROLES = ['date', 'ccIn', 'ssIn', 'stIn'] as const;
 
 const BRACKETED_PATTERN = /[([（].*[)\]）]/;
+const DATE_FORMAT_PATTERN = /\b[dmy]{1,4}([-/.][dmy]{1,4}){1,2}\b/i;
+const DATE_FORMAT_INITIALS: Record<DateOrder, string> = { monthFirst: 'm', dayFirst: 'd', yearFirst: 'y' };
 
 export interface Header {
   name: string;
   unit: FileUnit | null;
+  /** From a format such as "DD/MM/YYYY". */
+  dateOrder: DateOrder | null;
 }
 
 function splitWords(text: string): string[] {
@@ -36,10 +47,15 @@ function splitWords(text: string): string[] {
 }
 
 export function parseHeader(cell: string): Header {
-  if (cell === '' || cell.length > MAX_VALUE_LENGTH) return { name: '', unit: null };
-  const nameWords = splitWords(cell.replace(BRACKETED_PATTERN, '')).filter((word) => parseUnit(word) === null);
-  // Only the last word can be the unit: the "in" of "Circumference in cm" is not one.
-  return { name: nameWords.join(''), unit: parseUnit(splitWords(cell).at(-1) ?? '') };
+  if (cell === '' || cell.length > MAX_VALUE_LENGTH) return { name: '', unit: null, dateOrder: null };
+  const nameWords = splitWords(cell.replace(BRACKETED_PATTERN, '').replace(DATE_FORMAT_PATTERN, ''));
+  const dateFormat = DATE_FORMAT_PATTERN.exec(cell)?.[0].toLowerCase();
+  return {
+    name: nameWords.filter((word) => parseUnit(word) === null).join(''),
+    // Only the last word can be the unit: the "in" of "Circumference in cm" is not one.
+    unit: parseUnit(splitWords(cell).at(-1) ?? ''),
+    dateOrder: DATE_ORDERS.find((order) => dateFormat?.startsWith(DATE_FORMAT_INITIALS[order])) ?? null,
+  };
 }
 
 /** Returns the indexes of the headers that name `role` best. More than one means that the file is ambiguous. */

@@ -24,7 +24,7 @@ export interface Layout {
   /** The columns with values that the headers give no role. */
   unnamedColumns: CsvColumn[];
   headerUnits: Record<TapeDimension, FileUnit | null>;
-  knownDateOrder: DateOrder | null;
+  statedDateOrder: DateOrder | null;
 }
 
 export function getCell({ cells }: TableRow, { columnIndexes }: Layout, role: ColumnRole): string {
@@ -84,6 +84,6 @@ export function resolveLayout(table: Table, answers: CsvAnswers): Layout {
     openRoles,
     unnamedColumns,
     headerUnits: getHeaderUnits(headers, columnIndexes),
-    knownDateOrder: isPumpkinPal ? 'monthFirst' : null,
+    statedDateOrder: isPumpkinPal ? 'monthFirst' : (headers[columnIndexes.date ?? -1]?.dateOrder ?? null),
   };
 }

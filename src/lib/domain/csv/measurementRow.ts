@@ -1,5 +1,6 @@
 import { validate as isUuid } from 'uuid';
 
+import { addDaysToDate } from '@/lib/domain/dates';
 import { parseLength } from '@/lib/domain/length';
 import { MAX_PLANT_NAME_LENGTH, MAX_PUMPKIN_LABEL_LENGTH, MAX_YEAR, MIN_YEAR } from '@/lib/domain/limits';
 import { parseGroupedNumber } from '@/lib/domain/numbers';
@@ -15,6 +16,7 @@ import type { CellResult, MeasurementRow } from './types';
 
 /** What a UTF-8 decoder leaves for each byte of another encoding. */
 const REPLACEMENT_CHARACTER = '\ufffd';
+const DAYS_AFTER_POLLINATION_PATTERN = /^1?\d{1,2}$/;
 
 export interface RowContext extends LengthContext {
   readDate: DateReader;
@@ -61,6 +63,18 @@ function readOrigin(row: TableRow, layout: Layout): Pick<MeasurementRow, 'source
   return { source: 'photo', confidence: confidence !== null && confidence <= 1 ? confidence : null };
 }
 
+/** A "Pollinated" column may hold something other than dates, such as "self", which is no error. */
+function readPollinationDate(
+  row: TableRow,
+  { layout, readDate }: RowContext,
+  { date, seasonYear }: Pick<MeasurementRow, 'date' | 'seasonYear'>,
+): LocalDate | null {
+  const statedDate = readDate(getCell(row, layout, 'pollinationDate'), seasonYear);
+  if ('value' in statedDate) return statedDate.value;
+  const dayCountText = getCell(row, layout, 'daysAfterPollination');
+  return DAYS_AFTER_POLLINATION_PATTERN.test(dayCountText) ? addDaysToDate(date, -Number(dayCountText)) : null;
+}
+
 export function readMeasurementRow(row: TableRow, context: RowContext): CellResult<MeasurementRow> {
   const { layout, readDate, today } = context;
   if (getCell(row, layout, 'date') === '') return { problem: 'The date is missing.' };
@@ -73,9 +87,8 @@ export function readMeasurementRow(row: TableRow, context: RowContext): CellResu
   if ('problem' in date) return date;
   if ('problem' in lengths) return lengths;
 
-  // A "Pollinated" column may hold something other than dates, such as "self".
-  const pollination = readDate(getCell(row, layout, 'pollinationDate'), identity.value.seasonYear);
-  const pollinationDate = 'value' in pollination ? pollination.value : null;
+  const { seasonYear } = identity.value;
+  const pollinationDate = readPollinationDate(row, context, { date: date.value, seasonYear });
   const problem = describeDateProblem(date.value, pollinationDate, today);
   if (problem) return { problem };
 

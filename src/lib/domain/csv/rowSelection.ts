@@ -6,6 +6,8 @@ import { isHeaderRow, type Table, type TableRow } from './table';
 import type { MeasurementRow, RowError } from './types';
 
 const NO_VALUE_PATTERN = /^[-–—]*$/;
+/** Tab-joined cells: a length of 40 or more, a single digit, and another number. No pumpkin has those proportions. */
+const SPLIT_DECIMAL_PATTERN = /(^|\t)([4-9]\d|\d{3})\t\d\t\d/;
 
 interface RowSelection<Row> {
   rows: Row[];
@@ -17,6 +19,14 @@ function isUnmeasured(row: TableRow, layout: Layout): boolean {
   if (!TAPE_DIMENSIONS.every((dimension) => NO_VALUE_PATTERN.test(getCell(row, layout, dimension)))) return false;
   const dateText = getCell(row, layout, 'date');
   return dateText === '' || parseDateCell(dateText) !== null;
+}
+
+/** An unquoted "381,5" moves each later value one column on, which an empty last column hides from the cell count. */
+function hasSplitDecimal(row: TableRow, layout: Layout): boolean {
+  const indexes = TAPE_DIMENSIONS.flatMap((dimension) => layout.columnIndexes[dimension] ?? []);
+  const lengthsAndNextCell = row.cells.slice(Math.min(...indexes), Math.max(...indexes) + 2);
+  const areLengthsAdjacent = Math.max(...indexes) - Math.min(...indexes) < TAPE_DIMENSIONS.length;
+  return areLengthsAdjacent && SPLIT_DECIMAL_PATTERN.test(lengthsAndNextCell.join('\t'));
 }
 
 function getMedianCellCount(rows: TableRow[]): number {
@@ -44,6 +54,8 @@ export function selectDataRows(table: Table, layout: Layout): RowSelection<Table
       errors.push({ rowNumber, message: 'A quotation mark (") is not closed, which may also hide the rows below.' });
     } else if (hasExtraCells && delimiter === ',') {
       errors.push({ rowNumber, message: 'The row has more columns than the header. A comma may have split a value.' });
+    } else if (delimiter === ',' && hasSplitDecimal(row, layout)) {
+      errors.push({ rowNumber, message: 'A decimal comma seems to have split a length in two. Write it like 93.5.' });
     } else if (!isUnmeasured(row, layout)) {
       rows.push(row);
     }

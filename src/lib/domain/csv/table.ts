@@ -26,6 +26,8 @@ export interface Table {
   delimiter: string;
   /** The row of the header, or the first row of a table without one. */
   startRowNumber: number;
+  /** The cells above the header, joined by spaces. */
+  titleText: string;
   /** Empty strings in a table without a header. */
   headerCells: string[];
   /** The rows below the header that are not blank. */
@@ -67,7 +69,15 @@ function buildTableAtHeader(rows: TableRow[], header: TableRow, delimiter: strin
     const unit = parseUnit(unitRow?.cells[index] ?? '');
     return unit ? `${name} (${unit})` : name;
   });
-  return { delimiter, startRowNumber: header.rowNumber, headerCells, rows: rowsBelow.slice(unitRow ? 1 : 0) };
+  const titleRows = rows.filter(({ rowNumber }) => rowNumber < header.rowNumber);
+  const titleText = titleRows.flatMap(({ cells }) => cells).join(' ');
+  return {
+    delimiter,
+    startRowNumber: header.rowNumber,
+    titleText,
+    headerCells,
+    rows: rowsBelow.slice(unitRow ? 1 : 0),
+  };
 }
 
 function buildTableAtFirstRow(rows: TableRow[], firstRow: TableRow, delimiter: string): Table {
@@ -77,7 +87,8 @@ function buildTableAtFirstRow(rows: TableRow[], firstRow: TableRow, delimiter: s
     .filter((row) => !isUnitRow(row) && !row.cells.some(parseDateCell))
     .at(-1);
   if (header) return buildTableAtHeader(rows, header, delimiter);
-  return { delimiter, startRowNumber: firstRow.rowNumber, headerCells: firstRow.cells.map(() => ''), rows };
+  const headerCells = firstRow.cells.map(() => '');
+  return { delimiter, startRowNumber: firstRow.rowNumber, titleText: '', headerCells, rows };
 }
 
 /**
