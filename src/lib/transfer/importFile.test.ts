@@ -55,3 +55,15 @@ it('keeps the records when the settings are invalid', () => {
 
   expect([backup.settings, backup.entries.length]).toEqual([null, 12]);
 });
+
+describe('a file of 21 MB', () => {
+  const padding = ' '.repeat(21 * 1024 * 1024);
+
+  it('is read if it is a backup', () => {
+    expect(readImportContent(JSON.stringify(backupFixture) + padding)).toHaveProperty('backup');
+  });
+
+  it('is refused if it is a spreadsheet', () => {
+    expect(readImportContent(`Date,CC,SS,ST${padding}`).problem).toMatch(/a spreadsheet of up to 20 MB/);
+  });
+});

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as importFile from '@/lib/transfer/importFile';
 import { createFakeSharing } from '@dev/fakes/fakeSharing';
 import { buildPlant } from '@dev/testing/builders';
 import { grantPro } from '@dev/testing/grantPro';
@@ -33,6 +34,15 @@ describe('with Pro', () => {
     await pressControl(buttonName);
 
     expect(sharing.sharedContents).toMatchObject([{ fileName, mimeType }]);
+  });
+
+  it('warns before it shares a backup that is too large to import', async () => {
+    jest.spyOn(importFile, 'fitsSizeLimit').mockReturnValueOnce(false);
+    await renderApp('/export', { records });
+
+    await pressControl('Share a JSON backup');
+
+    expect(screen.getByText('Too large to import again')).toBeOnTheScreen();
   });
 
   it('says so when the file cannot be shared', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { requestConfirmation } from '@/components/sheets/requestConfirmation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -8,6 +9,7 @@ import type { EntityType } from '@/lib/domain/records';
 import type { SharedContent } from '@/lib/platform/sharing';
 import type { CsvExportOptions } from '@/lib/transfer/exportContext';
 import { exportBackup, exportCsv, exportCsvArchive } from '@/lib/transfer/exportFiles';
+import { fitsSizeLimit, MAX_BACKUP_SIZE_MB } from '@/lib/transfer/importFile';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 const EXPORT_FAILURE_MESSAGE =
@@ -19,6 +21,16 @@ interface Export {
   shareExport: (target: ExportTarget) => Promise<void>;
   /** The file that is being written or shared. Other requests are ignored meanwhile. */
   pendingTarget: ExportTarget | null;
+}
+
+/** Resolves with true, without asking, for a backup that Import can open. */
+async function confirmOversizedBackup({ content }: SharedContent): Promise<boolean> {
+  if (typeof content !== 'string' || fitsSizeLimit(content, MAX_BACKUP_SIZE_MB)) return true;
+  return requestConfirmation({
+    title: 'Too large to import again',
+    message: `This backup is complete, but Overtop imports up to ${MAX_BACKUP_SIZE_MB} MB. To move your garden to another phone, sign in on both, and sync brings everything over.`,
+    confirmLabel: 'Share it anyway',
+  });
 }
 
 export function useExport(): Export {
@@ -42,7 +54,8 @@ export function useExport(): Export {
 
   const sharingAction = useAsyncAction(async (target: ExportTarget) => {
     setLastTarget(target);
-    await sharing.shareContent(await buildFile(target));
+    const file = await buildFile(target);
+    if (target !== 'backup' || (await confirmOversizedBackup(file))) await sharing.shareContent(file);
   }, EXPORT_FAILURE_MESSAGE);
 
   return { shareExport: sharingAction.run, pendingTarget: sharingAction.isPending ? lastTarget : null };

@@ -31,6 +31,7 @@ import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { AnotherFileButton } from './ImportStates';
 import { ConflictCard, PreviewHero, ProblemSection } from './PreviewParts';
 import type { ImportActions } from './useImportFile';
+import { WithdrawalNotice } from './WithdrawalNotice';
 
 interface BackupProps {
   backup: Backup;
@@ -99,6 +100,7 @@ function BackupReview({ backup, plan, actions }: BackupProps & { plan: BackupPla
           onChange={setReplacesConflicts}
         />
       )}
+      <WithdrawalNotice entityPlans={plan.entityPlans} replacesConflicts={replacesConflicts} />
       <Section title="In this backup">
         <List>
           {hasOtherSettings && (

@@ -5,15 +5,13 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { playSuccessHaptic } from '@/lib/platform/haptics';
 import {
-  MAX_IMPORT_BYTE_COUNT,
-  MAX_IMPORT_SIZE_MB,
+  MAX_BACKUP_BYTE_COUNT,
   readImportContent,
+  TOO_LARGE_MESSAGE,
   UNREADABLE_FILE_MESSAGE,
   type ImportContent,
 } from '@/lib/transfer/importFile';
 import { selectSeason } from '@/stores/seasonStore';
-
-const TOO_LARGE_MESSAGE = `This file is larger than ${MAX_IMPORT_SIZE_MB} MB, the most that Overtop can import.`;
 
 export interface ImportResult {
   /** "128 measurements" */
@@ -42,7 +40,7 @@ export function useImportFile(): { file: ChosenFile | null; actions: ImportActio
   const [file, setFile] = useState<ChosenFile | null>(null);
 
   const picking = useAsyncAction(async () => {
-    const pick = await filePicker.pickTextFile(MAX_IMPORT_BYTE_COUNT);
+    const pick = await filePicker.pickTextFile(MAX_BACKUP_BYTE_COUNT);
     if (pick.status === 'cancelled') return;
     const content = pick.status === 'tooLarge' ? { problem: TOO_LARGE_MESSAGE } : readImportContent(pick.text);
     setFile({ id: randomUUID(), fileName: pick.fileName, content, result: null });
