@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useCalendars } from 'expo-localization';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -14,7 +15,6 @@ import { MIN_TARGET_SIZE, PAGE_MARGIN } from '@/theme/tokens';
 
 import { DayCell, DayCellContext, useDayCellHeight, type DayCellOptions } from './DayCell';
 
-const DAYS_PER_WEEK = 7;
 const MAX_WEEK_COUNT = 6;
 const REFERENCE_SUNDAY = '2023-01-01';
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -42,11 +42,11 @@ export function MonthGrid({
   const dayCellHeight = useDayCellHeight();
   // expo-localization counts Sunday as 1, and react-native-calendars as 0.
   const firstDay = (useCalendars()[0].firstWeekday ?? 1) - 1;
-  const weekdayDates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+  const weekdayDates = Array.from({ length: daysInWeek }, (_, index) =>
     addDaysToDate(REFERENCE_SUNDAY, firstDay + index),
   );
   // On a narrow phone the grid extends into the page margins, so that each day keeps the minimum target size.
-  const spareWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - DAYS_PER_WEEK * MIN_TARGET_SIZE;
+  const spareWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - daysInWeek * MIN_TARGET_SIZE;
 
   return (
     <View>

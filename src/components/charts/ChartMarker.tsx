@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Point } from '@/lib/domain/imageLayout';
 import { createStylesHook } from '@/theme/useTheme';
-
-import type { Point } from './chartScale';
 
 const FRAME_SIZE = 24;
 

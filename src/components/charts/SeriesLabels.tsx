@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { interpolateValue, type DayValue } from '@/lib/domain/growthSeries';
+import type { Point } from '@/lib/domain/imageLayout';
 import { useSeriesColor } from '@/theme/seriesColors';
 import { useColors } from '@/theme/useTheme';
 
 import { listSeries } from './chartData';
-import { convertToPoint, type ChartLayerProps, type ChartScale, type Point } from './chartScale';
+import { convertToPoint, type ChartLayerProps, type ChartScale } from './chartScale';
 import { LABEL_HEIGHT, layOutLabels } from './labelLayout';
 
 /** A generous average for the label font. */

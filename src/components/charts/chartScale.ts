@@ -1,4 +1,5 @@
 import type { DayValue } from '@/lib/domain/growthSeries';
+import type { Point } from '@/lib/domain/imageLayout';
 import { clampNumber } from '@/lib/domain/numbers';
 
 import { listSeries, type ChartData } from './chartData';
@@ -16,11 +17,6 @@ const MAX_DAY_TICK_COUNT = 5;
 const MIN_DAY_TICK_X = 28;
 const VALUE_STEPS = listRoundNumbers([1, 1.5, 2, 2.5, 3, 4, 5, 6, 8]);
 const DAY_STEPS = listRoundNumbers([1, 2, 2.5, 5]);
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface ChartScale {
   startDay: number;

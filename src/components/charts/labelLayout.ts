@@ -1,6 +1,7 @@
+import type { Point } from '@/lib/domain/imageLayout';
 import { clampNumber } from '@/lib/domain/numbers';
 
-import { PLOT_BOTTOM, type Point } from './chartScale';
+import { PLOT_BOTTOM } from './chartScale';
 
 export const LABEL_HEIGHT = 18;
 const ANCHOR_GAP = 8;

@@ -7,7 +7,7 @@ export const TAPE_DIMENSIONS = ['ccIn', 'ssIn', 'stIn'] as const;
 
 export type TapeDimension = (typeof TAPE_DIMENSIONS)[number];
 
-export const MIN_FORMULA_OTT_IN = 60;
+const MIN_FORMULA_OTT_IN = 60;
 export const MAX_FORMULA_OTT_IN = 600;
 
 export interface EstimatedMeasurement extends Measurement {

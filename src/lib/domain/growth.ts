@@ -1,8 +1,8 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { addDaysToDate, countDaysBetween } from './dates';
 import type { EstimatedMeasurement } from './estimate';
 import type { LocalDate, Measurement } from './records';
-
-const DAYS_PER_WEEK = 7;
 
 type DatedEstimate = Pick<EstimatedMeasurement, 'date' | 'estWeightLb'>;
 
@@ -44,12 +44,12 @@ export function calculateWeeklyAverageGainLb(measurements: EstimatedMeasurement[
   const latest = growthMeasurements.at(-1);
   if (!latest || growthMeasurements.length < 2) return null;
 
-  const startDate = addDaysToDate(latest.date, -DAYS_PER_WEEK);
+  const startDate = addDaysToDate(latest.date, -daysInWeek);
   const firstAfterStart = growthMeasurements.find(({ date }) => date > startDate) ?? latest;
   const lastUpToStart = growthMeasurements[growthMeasurements.indexOf(firstAfterStart) - 1];
   if (!lastUpToStart) return calculateDailyGainLb(firstAfterStart, latest);
 
   const interpolatedGainLb =
     calculateDailyGainLb(lastUpToStart, firstAfterStart) * countDaysBetween(lastUpToStart.date, startDate);
-  return (latest.estWeightLb - lastUpToStart.estWeightLb - interpolatedGainLb) / DAYS_PER_WEEK;
+  return (latest.estWeightLb - lastUpToStart.estWeightLb - interpolatedGainLb) / daysInWeek;
 }

@@ -5,8 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { getYear } from './dates';
 import { MAX_YEAR, MIN_YEAR } from './limits';
 import type { Draft, LocalDate, LocalDateTime, Photo, StoredRecord } from './records';
+import { getDatePart } from './wallClock';
 
-export const MAX_LONG_EDGE_PX = 1600;
+const MAX_LONG_EDGE_PX = 1600;
 
 const EXIF_DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) ((?:[01]\d|2[0-3]):\d{2}:\d{2})/;
 
@@ -43,7 +44,7 @@ export function toAttachments(photoIds: string[]): PhotoAttachment[] {
 }
 
 export function getPhotoDate({ takenAt }: Pick<Photo, 'takenAt'>): LocalDate {
-  return takenAt.slice(0, 'YYYY-MM-DD'.length);
+  return getDatePart(takenAt);
 }
 
 /** Fits the long edge within MAX_LONG_EDGE_PX, and never enlarges. */

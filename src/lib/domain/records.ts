@@ -13,7 +13,6 @@ export const MEASUREMENT_SOURCES = ['manual', 'photo'] as const;
 export const TASK_TYPES = ['water', 'fertilize', 'spray', 'prune', 'other'] as const;
 export const REPEAT_RULES = ['none', 'daily', 'everyN', 'weekly'] as const;
 export const JOURNAL_ENTRY_KINDS = ['note', 'diagnosis'] as const;
-export const UPLOAD_STATES = ['pending', 'uploaded', 'failed'] as const;
 export const EXPENSE_CATEGORIES = ['seed', 'fertilizer', 'equipment', 'water', 'entryFee', 'other'] as const;
 export const MILESTONE_TYPES = [
   'sown',
@@ -33,7 +32,7 @@ export type MeasurementSource = (typeof MEASUREMENT_SOURCES)[number];
 export type TaskType = (typeof TASK_TYPES)[number];
 export type RepeatRule = (typeof REPEAT_RULES)[number];
 export type JournalEntryKind = (typeof JOURNAL_ENTRY_KINDS)[number];
-export type UploadState = (typeof UPLOAD_STATES)[number];
+export type UploadState = 'pending' | 'uploaded' | 'failed';
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type MilestoneType = (typeof MILESTONE_TYPES)[number];
 

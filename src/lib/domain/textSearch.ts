@@ -1,9 +1,14 @@
-/** Drops letter case, accents and number separators, so that "1624 kurbis" matches "1,624.8 Kürbis". */
-function normalizeSearchText(text: string): string {
+/** Lower case without accents. */
+export function foldText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f.,]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
+}
+
+/** Drops letter case, accents and number separators, so that "1624 kurbis" matches "1,624.8 Kürbis". */
+function normalizeSearchText(text: string): string {
+  return foldText(text).replace(/[.,]/g, '');
 }
 
 /** Returns the items whose text contains every word of searchText. */

@@ -1,8 +1,6 @@
 import { parseGroupedNumber } from './numbers';
 
-export const UNIT_SYSTEMS = ['imperial', 'metric'] as const;
-
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+export type UnitSystem = 'imperial' | 'metric';
 export type WeightUnit = 'lb' | 'kg';
 
 const KG_PER_LB = 0.4536;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { RecordLoader } from '@/components/layout/RecordLoader';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
 import { useRecord } from '@/hooks/useRecord';
@@ -11,7 +12,6 @@ import type { CareTask } from '@/lib/domain/records';
 import { getDatePart } from '@/lib/domain/wallClock';
 import { deleteOccurrence, deleteSeries, updateTask } from '@/lib/repositories/careTaskRepository';
 
-import { requestTaskDeletion } from './deletionQuestions';
 import { TaskFields } from './TaskFields';
 import { getStoredTaskValues, getTaskChanges, taskFormSchema } from './taskForm';
 
@@ -33,7 +33,7 @@ function EditTaskForm({ task }: { task: CareTask }): ReactElement {
 
   async function deleteTask(): Promise<void> {
     const message = isSeries ? 'This deletes all its repeats. Days you marked done stay.' : 'You cannot undo this.';
-    if (!(await requestTaskDeletion(message))) return;
+    if (!(await requestDeletion('task', message))) return;
     if (isSeries) await deleteSeries(database, task.id);
     else await deleteOccurrence(database, task.id, startDate);
     form.leaveScreen();

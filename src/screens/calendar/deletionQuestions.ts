@@ -2,23 +2,13 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { requestChoice } from '@/components/sheets/requestChoice';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import type { TaskOccurrence } from '@/lib/domain/taskOccurrences';
 import type { DateFormatter } from '@/lib/format/dateFormatter';
 import { describeRepeat } from '@/lib/format/taskLabels';
 import { playWarningHaptic } from '@/lib/platform/haptics';
 
 type DeletionScope = 'occurrence' | 'series';
-
-export function requestTaskDeletion(message: string): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Delete this task?',
-    message,
-    confirmLabel: 'Delete task',
-    cancelLabel: 'Keep it',
-    isDestructive: true,
-  });
-}
 
 /** Resolves with undefined when the grower keeps the task. */
 export async function requestDeletionScope(
@@ -28,7 +18,7 @@ export async function requestDeletionScope(
 ): Promise<DeletionScope | undefined> {
   const repeatText = describeRepeat(task);
   if (repeatText === null) {
-    const isConfirmed = await requestTaskDeletion(`${title}, ${formatDate(date)}. You cannot undo this.`);
+    const isConfirmed = await requestDeletion('task', `${title}, ${formatDate(date)}. You cannot undo this.`);
     return isConfirmed ? 'occurrence' : undefined;
   }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { playSelectionHaptic } from '@/lib/platform/haptics';
 import { listComparablePumpkins, type ComparablePumpkin } from '@/lib/repositories/comparablePumpkins';
@@ -29,6 +30,7 @@ export function CompareSection({
   comparedIds,
   onChange,
 }: CompareSectionProps): ReactElement {
+  const formatter = useFormatter();
   const getSeriesColor = useSeriesColor();
   const query = useLocalQuery(['comparablePumpkins', pumpkin.id], (database) =>
     listComparablePumpkins(database, pumpkin.id),
@@ -45,7 +47,8 @@ export function CompareSection({
   }
 
   async function searchPumpkins(): Promise<void> {
-    const pumpkinId = await requestComparedPumpkin(candidates.filter(({ id }) => !comparedIds.includes(id)));
+    const otherCandidates = candidates.filter(({ id }) => !comparedIds.includes(id));
+    const pumpkinId = await requestComparedPumpkin(otherCandidates, formatter);
     if (pumpkinId !== undefined) togglePumpkin(pumpkinId);
   }
 

@@ -8,7 +8,7 @@ import { RecordLoader } from '@/components/layout/RecordLoader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -46,13 +46,7 @@ function EntryDetail({ entry }: { entry: WithPhotos<JournalEntry> }): ReactEleme
   const plant = usePlants().find(({ id }) => id === entry.plantId);
 
   const deleteAction = useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this entry?',
-      message: describeDeletion(entry, formatter),
-      confirmLabel: 'Delete entry',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion('entry', describeDeletion(entry, formatter));
     if (!isConfirmed) return;
     await deleteJournalEntry(database, entry);
     goBack();

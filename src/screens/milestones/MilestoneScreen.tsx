@@ -8,7 +8,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { RecordLoader } from '@/components/layout/RecordLoader';
 import { PhotosField } from '@/components/photos/PhotosField';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { useDatabase } from '@/hooks/useDatabase';
 import { isWithinBounds, type LinkedDate } from '@/lib/domain/linkedDate';
 import { MILESTONE_TYPES } from '@/lib/domain/records';
@@ -34,15 +34,13 @@ function MilestoneForm(timeline: Timeline): ReactElement {
   const { form, storedId, linkedDate, changeType } = useMilestoneForm(timeline, params);
   const { plant, pumpkins } = timeline;
   const { type, date, pumpkinId, note } = form.values;
+  const isDateLinked = linkedDate !== null && isWithinBounds(linkedDate, date);
 
   async function deleteMilestone(id: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this milestone?',
-      message: 'Any photos stay in the plant’s gallery. You cannot undo this.',
-      confirmLabel: 'Delete milestone',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion(
+      'milestone',
+      'Any photos stay in the plant’s gallery. You cannot undo this.',
+    );
     if (!isConfirmed) return;
     await deleteRecords(database, 'milestone', [id]);
     form.leaveScreen();
@@ -62,7 +60,7 @@ function MilestoneForm(timeline: Timeline): ReactElement {
       <ChipField label="Milestone" options={TYPE_OPTIONS} value={type} onChange={changeType} />
       <DateField
         label="Date"
-        hint={linkedDate && isWithinBounds(linkedDate, date) ? LINKED_DATE_HINTS[linkedDate.fieldName] : undefined}
+        hint={isDateLinked ? LINKED_DATE_HINTS[linkedDate.fieldName] : undefined}
         minDate={linkedDate?.minDate}
         maxDate={linkedDate?.maxDate}
         {...form.bindField('date')}

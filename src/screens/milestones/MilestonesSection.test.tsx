@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { deleteWithDependents } from '@/lib/repositories/deleteCascade';
 import { listRecords } from '@/lib/repositories/recordStorage';
 import { buildMilestone, buildPlant, buildPumpkin } from '@dev/testing/builders';
-import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
+import { enterText, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const plant = buildPlant({ sowDate: '2026-04-14' });
 const pumpkin = buildPumpkin({ plantId: plant.id, pollinationDate: '2026-06-24' });
@@ -62,7 +62,6 @@ it('saves for the whole plant when the pumpkin is deleted while the form is open
   const { database } = await renderApp(`/plants/${plant.id}/milestone`, { records });
 
   await act(() => deleteWithDependents(database, 'pumpkin', [pumpkin.id]));
-  await settleApp();
   await pressControl('Save milestone');
 
   expect(await listRecords(database, 'milestone')).toMatchObject([{ type: 'set', pumpkinId: null }]);

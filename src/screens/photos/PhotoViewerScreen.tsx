@@ -11,7 +11,7 @@ import { NotFoundState } from '@/components/layout/NotFoundState';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useBottomPadding } from '@/components/layout/useBottomPadding';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Quantity } from '@/components/ui/Quantity';
@@ -92,14 +92,10 @@ function PhotoViewer({ collection }: { collection: PhotoCollection }): ReactElem
   const photo = photos[index];
 
   const deleteAction = useAsyncAction(async (id: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this photo?',
-      message:
-        'It also leaves any journal entry, measurement or milestone that it is attached to. You cannot undo this.',
-      confirmLabel: 'Delete photo',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion(
+      'photo',
+      'It also leaves any journal entry, measurement or milestone that it is attached to. You cannot undo this.',
+    );
     if (!isConfirmed) return;
     await deleteWithDependents(database, 'photo', [id]);
     if (photos.length === 1) goBack();

@@ -33,11 +33,3 @@ export function quoteCell(cell: string): string {
   if (cell.length <= MAX_QUOTED_LENGTH) return `“${cell}”`;
   return `“${removeUnstorableCharacters(cell.slice(0, MAX_QUOTED_LENGTH))}…”`;
 }
-
-/** Lower case without accents, for comparing with a fixed vocabulary. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}

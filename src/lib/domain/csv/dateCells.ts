@@ -3,8 +3,9 @@ import { isExists } from 'date-fns/isExists';
 import { addDaysToDate } from '@/lib/domain/dates';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/domain/limits';
 import type { LocalDate } from '@/lib/domain/records';
+import { foldText } from '@/lib/domain/textSearch';
 
-import { foldText, MAX_VALUE_LENGTH } from './cellText';
+import { MAX_VALUE_LENGTH } from './cellText';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 

@@ -1,4 +1,6 @@
-import { foldText, MAX_VALUE_LENGTH } from './cellText';
+import { foldText } from '@/lib/domain/textSearch';
+
+import { MAX_VALUE_LENGTH } from './cellText';
 import { DATE_ORDERS, type DateOrder } from './dateCells';
 import { parseUnit, type FileUnit } from './lengthCells';
 

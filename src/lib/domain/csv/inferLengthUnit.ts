@@ -3,8 +3,8 @@ import { estimateWeightLb } from '@common/weightFormula';
 import { MAX_FORMULA_OTT_IN, TAPE_DIMENSIONS } from '@/lib/domain/estimate';
 import { convertToInches, LENGTH_UNITS, parseLength, type LengthUnit } from '@/lib/domain/length';
 import { parseGroupedNumber } from '@/lib/domain/numbers';
+import { foldText } from '@/lib/domain/textSearch';
 
-import { foldText } from './cellText';
 import { getCell, type Layout } from './layout';
 import type { TableRow } from './table';
 

@@ -61,7 +61,7 @@ function getHeaderUnits(headers: Header[], columnIndexes: ColumnIndexes): Layout
   };
 }
 
-function holdsText({ example }: CsvColumn): boolean {
+function isTextColumn({ example }: CsvColumn): boolean {
   return parseLengthCell(example.replace(/^[-+]/, '')) === null && parseDateCell(example) === null;
 }
 
@@ -73,8 +73,8 @@ export function resolveLayout(table: Table, answers: CsvAnswers): Layout {
   const isPumpkinPal = PUMPKINPAL_HEADER_NAMES.every((name) => headers.some((header) => header.name === name));
 
   const openRoles: SelectableRole[] = REQUIRED_ROLES.filter((role) => columnIndexes[role] === undefined);
-  const mayHoldNames = !isPumpkinPal && unnamedColumns.some(holdsText);
-  if (columnIndexes.pumpkinLabel === undefined && mayHoldNames) openRoles.push('pumpkinLabel');
+  const hasNameCandidate = !isPumpkinPal && unnamedColumns.some(isTextColumn);
+  if (columnIndexes.pumpkinLabel === undefined && hasNameCandidate) openRoles.push('pumpkinLabel');
   for (const role of openRoles) {
     columnIndexes[role] = answers.columnIndexes?.[role] ?? undefined;
   }

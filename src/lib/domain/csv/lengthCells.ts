@@ -1,6 +1,7 @@
 import { convertToInches, parseLength, type LengthUnit } from '@/lib/domain/length';
+import { foldText } from '@/lib/domain/textSearch';
 
-import { foldText, MAX_VALUE_LENGTH } from './cellText';
+import { MAX_VALUE_LENGTH } from './cellText';
 
 export type FileUnit = LengthUnit | 'ft' | 'mm' | 'm';
 
