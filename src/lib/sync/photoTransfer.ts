@@ -1,6 +1,5 @@
 import { hasErrorCode, throwIfAborted } from '@/lib/api/apiError';
 import { downloadPhoto, uploadPhoto } from '@/lib/api/syncApi';
-import type { Photo } from '@/lib/domain/records';
 import {
   listPhotoIdsToUpload,
   markPhotoUploaded,
