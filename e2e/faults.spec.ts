@@ -37,6 +37,7 @@ const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker' },
   ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   account: async ({}, provideFixture) => provideFixture(await createAccount()),
   startDevice: async ({ account }, provideFixture) => {
     const devices: HeadlessDevice[] = [];
