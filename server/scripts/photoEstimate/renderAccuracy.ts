@@ -4,6 +4,8 @@ import { detectView } from '../../src/features/photoEstimate/estimateTask';
 import type { Rejection } from '../../src/features/photoEstimate/rejections';
 import type { PhotoEstimate } from '../../src/features/photoEstimate/routes';
 import type { View } from '../../src/features/photoEstimate/shapeFit';
+import { formatMarkdownTable } from '../markdownTable';
+import { calculateMedian } from '../statistics';
 import { cropManifestPhoto, type ManifestRow } from './manifest';
 
 interface RenderedShape {
@@ -54,27 +56,21 @@ function compareWithLabels(estimate: PhotoEstimate | Rejection, labels: Manifest
   };
 }
 
-function calculateMedian(values: number[]): number {
-  const sortedValues = values.toSorted((first, second) => first - second);
-  const middleIndex = (sortedValues.length - 1) / 2;
-  return ((sortedValues[Math.floor(middleIndex)] ?? NaN) + (sortedValues[Math.ceil(middleIndex)] ?? NaN)) / 2;
-}
-
 function formatPercent(fraction: number): string {
   return `${(fraction * 100).toFixed(1)}%`;
 }
 
-function summarizeComparisons(comparisons: Comparison[]): Record<string, string> {
-  const weightErrors = comparisons.map(({ weightError }) => weightError);
-  const ottErrors = comparisons.map(({ ottError }) => ottError);
-  return {
-    'Median weight error': formatPercent(calculateMedian(weightErrors)),
-    'Max weight error': formatPercent(Math.max(...weightErrors)),
-    'Median OTT error': formatPercent(calculateMedian(ottErrors)),
-    'Max OTT error': formatPercent(Math.max(...ottErrors)),
-    'In range': `${comparisons.filter(({ isInRange }) => isInRange).length} of ${comparisons.length}`,
-    'Median confidence': calculateMedian(comparisons.map(({ confidence }) => confidence)).toFixed(2),
-  };
+function formatMedianAndMax(errors: number[]): string {
+  return `${formatPercent(calculateMedian(errors))}, ${formatPercent(Math.max(...errors))}`;
+}
+
+function summarizeComparisons(comparisons: Comparison[]): string[] {
+  return [
+    formatMedianAndMax(comparisons.map(({ weightError }) => weightError)),
+    formatMedianAndMax(comparisons.map(({ ottError }) => ottError)),
+    `${comparisons.filter(({ isInRange }) => isInRange).length} of ${comparisons.length}`,
+    calculateMedian(comparisons.map(({ confidence }) => confidence)).toFixed(2),
+  ];
 }
 
 /** Prints the error against each shape's known tape lengths and their chart weight. */
@@ -82,7 +78,14 @@ export async function printRenderAccuracy(renderRows: ManifestRow[]): Promise<vo
   const shapes = await readShapes(renderRows);
   const summaries = Object.entries(CAPTURE_MODES).map(([modeName, estimateShape]) => [
     modeName,
-    summarizeComparisons(shapes.map((shape) => compareWithLabels(estimateShape(shape), shape.labels))),
+    ...summarizeComparisons(shapes.map((shape) => compareWithLabels(estimateShape(shape), shape.labels))),
   ]);
-  console.table(Object.fromEntries(summaries));
+  const headings = [
+    'Input',
+    'Weight error: median, max',
+    'OTT error: median, max',
+    'Chart weight in the range',
+    'Median confidence',
+  ];
+  console.log(formatMarkdownTable(headings, summaries));
 }
