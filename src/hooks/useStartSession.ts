@@ -2,6 +2,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { requestChoice } from '@/components/sheets/requestChoice';
+import { requestConfirmation } from '@/components/sheets/requestConfirmation';
 import { revokeTokens } from '@/lib/api/accountApi';
 import type { AuthTokens } from '@/lib/api/generated/types.gen';
 
@@ -21,8 +22,18 @@ function hasOtherOwner(userId: string): boolean {
   return owner !== null && owner.userId !== userId;
 }
 
-function requestMergeChoice(): Promise<'merge' | 'discard' | undefined> {
-  return requestChoice({
+function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Remove this garden?',
+    message: 'If its account was deleted, or you can no longer sign in to it, this phone has the only copy.',
+    confirmLabel: 'Remove garden',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  });
+}
+
+async function requestMergeChoice(): Promise<'merge' | 'discard' | undefined> {
+  const choice = await requestChoice<'merge' | 'discard'>({
     title: 'Keep the garden on this phone?',
     message: 'It belongs to a different account from the one you are signing in to.',
     options: [
@@ -40,6 +51,7 @@ function requestMergeChoice(): Promise<'merge' | 'discard' | undefined> {
       },
     ],
   });
+  return choice === 'discard' && !(await confirmDiscard()) ? undefined : choice;
 }
 
 /** Returns the function that signs the device in with new tokens. It resolves with false if the grower backs out. */

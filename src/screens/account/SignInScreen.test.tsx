@@ -147,9 +147,19 @@ describe('with a garden on the device', () => {
     const { server, database } = await signInToOtherAccount();
 
     await pressControl(/^Remove it from this phone/);
+    await pressControl('Remove garden');
 
     expect(listPushedRecords(server)).toEqual([]);
     expect(await listRecords(database, 'plant')).toEqual([]);
+  });
+
+  it('keeps it when the grower does not confirm the removal', async () => {
+    const { database } = await signInToOtherAccount();
+
+    await pressControl(/^Remove it from this phone/);
+    await pressControl('Keep it');
+
+    expect(await listRecords(database, 'plant')).toEqual([plant]);
   });
 
   it('keeps it unsent when the grower dismisses the question', async () => {
