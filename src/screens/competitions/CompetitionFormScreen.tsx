@@ -8,7 +8,7 @@ import { createRequiredTextSchema, createTextSchema } from '@/components/forms/f
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { RecordLoader } from '@/components/layout/RecordLoader';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
 import { useRecord } from '@/hooks/useRecord';
@@ -48,14 +48,11 @@ function CompetitionForm({ competition }: { competition: Competition | null }): 
     },
   });
 
-  async function deleteCompetition({ id, name }: Competition): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${name}?`,
-      message: 'Its pumpkins keep their weights and their places on the leaderboard. You cannot undo this.',
-      confirmLabel: 'Delete competition',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+  async function deleteCompetition({ id }: Competition): Promise<void> {
+    const isConfirmed = await requestDeletion(
+      'competition',
+      'Its pumpkins keep their weights and their places on the leaderboard. You cannot undo this.',
+    );
     if (!isConfirmed) return;
     await deleteRecords(database, 'competition', [id]);
     form.leaveScreen(() => router.dismiss(COMPETITION_SCREEN_COUNT));

@@ -10,7 +10,7 @@ import { PlantField } from '@/components/forms/PlantField';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { RecordLoader } from '@/components/layout/RecordLoader';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
 import { useRecord } from '@/hooks/useRecord';
@@ -46,13 +46,7 @@ function ExpenseForm({ expense }: { expense: Expense | null }): ReactElement {
   });
 
   async function deleteExpense(id: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this expense?',
-      message: "It comes off the season's total. You cannot undo this.",
-      confirmLabel: 'Delete expense',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion('expense', "It comes off the season's total. You cannot undo this.");
     if (!isConfirmed) return;
     await deleteRecords(database, 'expense', [id]);
     form.leaveScreen();

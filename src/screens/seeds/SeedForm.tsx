@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
 import type { Draft, Seed } from '@/lib/domain/records';
@@ -31,13 +31,10 @@ export function SeedForm({ seed, isNew = false }: SeedFormProps): ReactElement {
   });
 
   async function deleteSeed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${seed.label}?`,
-      message: 'Plants grown from it keep their seed label. You cannot undo this.',
-      confirmLabel: 'Delete seed',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion(
+      'seed',
+      'Plants grown from it keep their seed label. You cannot undo this.',
+    );
     if (!isConfirmed) return;
     await deleteWithDependents(database, 'seed', [seed.id]);
     form.leaveScreen();

@@ -8,7 +8,7 @@ import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { listOptions } from '@/components/ui/option';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import type { Pumpkin, ResultType } from '@/lib/domain/records';
 import { findLastEstimate, getResultType } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
+import { updateWithMilestones } from '@/lib/repositories/milestoneRepository';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
 import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
@@ -49,7 +50,9 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
       // The date and the result type open with defaults, so they are stored even when untouched.
       const changes: Partial<Pumpkin> = { ...changedFields, weighOffDate, resultType, status: 'weighed' };
       if (!(await confirmChanges(pumpkin, changes))) return;
-      await updateRecord(database, 'pumpkin', pumpkin.id, changes);
+      await updateWithMilestones(database, pumpkin.plantId, (transaction) =>
+        updateRecord(transaction, 'pumpkin', pumpkin.id, changes),
+      );
       if (competitionDate === undefined) finish(() => router.dismissTo(`/pumpkins/${pumpkin.id}/result`));
       else finish();
     },
@@ -60,13 +63,7 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
       `${pumpkin.label} goes back to picked, and keeps its measurements.`,
       describeDeletion([pumpkin]),
     ];
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this weigh-off?',
-      message: sentences.filter(Boolean).join(' '),
-      confirmLabel: 'Delete weigh-off',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion('weigh-off', sentences.filter(Boolean).join(' '));
     if (!isConfirmed) return;
     await updateRecord(database, 'pumpkin', pumpkin.id, {
       status: 'picked',
