@@ -42,6 +42,10 @@ defineScene('milestone-form', (device) =>
   device.launchApp(`/plants/${northPlot.id}/milestone?pumpkinId=${bertha.id}`, sampleGarden),
 );
 
+defineScene('milestone-linked-date', (device) =>
+  device.launchApp(`/plants/${northPlot.id}/milestone?eventKey=pollinated-${bertha.id}`, sampleGarden),
+);
+
 defineScene('milestone-plant-timeline', (device) => launchWithSampleJournal(device, `/plants/${northPlot.id}`), {
   height: 2000,
 });

@@ -32,11 +32,7 @@ defineScene('import-unusable', (device) => openFile(device, 'Date,OTT\n2026-08-0
 
 defineScene('import-questions', (device) => openFile(device, OPEN_FILE));
 
-defineScene('import-answered', async (device) => {
-  await openFile(device, OPEN_FILE);
-  await device.pressControl('Aug 5', 'radio');
-  await device.pressControl('cm', 'radio');
-});
+defineScene('import-answered', (device) => openFile(device, 'Name;Date;CC;SS;ST\nBertha;5.8.2026;381;254;228,6'));
 
 defineScene('import-column-sheet', async (device) => {
   await openFile(device, 'Date,Round,Across,ST,Notes\n2026-08-05,150,100,90,Buried the side vines');
