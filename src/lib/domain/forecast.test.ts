@@ -79,7 +79,7 @@ describe('forecastWeight', () => {
     expect(oneInchOver.weightLb / exact.weightLb).toBeLessThan(1.02);
   });
 
-  it.each([55, 60])('case 19: gives the latest 1,000 lb of day 60 for a target of day %i', (targetDay) => {
+  it.each([55, 60])('gives the latest 1,000 lb of day 60 for a target of day %i', (targetDay) => {
     expect(forecastWeight(buildSamples({ 50: 800, 60: 1000 }), targetDay)).toEqual({
       weightLb: 1000,
       lowerBoundLb: 1000,

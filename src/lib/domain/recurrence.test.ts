@@ -52,7 +52,7 @@ describe('listOccurrenceDates', () => {
     expect(listOccurrenceDates({ ...task, repeatN: null }, '2026-08-01', '2026-08-31')).toEqual(['2026-08-11']);
   });
 
-  it('case 11: keeps the interval across a clock change in Auckland', () => {
+  it('keeps the interval across a clock change in Auckland', () => {
     setTimeZone('Pacific/Auckland');
 
     const dates = listOccurrenceDates({ ...task, dueAt: '2026-09-25T07:00' }, '2026-09-26', '2026-10-01');

@@ -7,7 +7,7 @@ const series = buildCareTask({ dueAt: '2026-08-11T18:00', repeat: 'daily', remin
 
 const listReminderTimes = (records) => computeReminderWindow(records, NOW).reminders.map(({ dueAt }) => dueAt);
 
-describe('case 12: three daily reminders for 120 days', () => {
+describe('three daily reminders for 120 days', () => {
   const records = ['18:00', '07:00', '12:00'].map((time) =>
     buildCareTask({ dueAt: `2026-08-11T${time}`, repeat: 'daily', repeatEndDate: '2026-12-08', reminder: true }),
   );

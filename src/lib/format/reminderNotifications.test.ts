@@ -23,7 +23,7 @@ it('names the task, its plant, its rule and its note', () => {
   expect(notification).toMatchObject({ title: 'Water North plot', body: '18:00, every 2 days. 80 gal' });
 });
 
-it('case 11: fires at 07:00 on both sides of the clock change in Auckland', () => {
+it('fires at 07:00 on both sides of the clock change in Auckland', () => {
   setTimeZone('Pacific/Auckland');
 
   const times = listTriggerTimes({

@@ -69,7 +69,7 @@ describe('scheduling', () => {
     ]);
   });
 
-  it('case 12: refills the window on foreground, within the limit of 64', async () => {
+  it('refills the window on foreground, within the limit of 64', async () => {
     const tasks = ['07:00', '12:00', '18:00'].map((time) =>
       buildCareTask({ dueAt: `2026-08-11T${time}`, repeat: 'daily', repeatEndDate: '2026-12-08', reminder: true }),
     );

@@ -105,7 +105,7 @@ describe('Chart', () => {
     expect(screen.getByText(/Bertha has no pollination date/)).toBeOnTheScreen();
   });
 
-  it('case 19: explains a weigh-off date before the last measurement', async () => {
+  it('explains a weigh-off date before the last measurement', async () => {
     await renderChart({ latestFields: { ccIn: 160.5 }, competitionDate: '2026-08-01' });
 
     expect(screen.getByText(/is dated Aug 1, before the last measurement on Aug 11/)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { formatCross } from '@/lib/domain/cross';
 import { countDaysAfterPollination, getScaleWeightLb, summarizePumpkin } from '@/lib/domain/pumpkinSummary';
-import { calculateWeighOffDifferencePercent, findLastEstimate } from '@/lib/domain/weighOff';
+import { calculateWeighOffDifferencePercent, findLastEstimate, getResultType } from '@/lib/domain/weighOff';
 import type { Formatter } from '@/lib/format/formatter';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
 import { joinDetails } from '@/lib/format/text';
@@ -30,7 +30,7 @@ function describeScaleWeight({ pumpkin, measurements }: PumpkinHistory, formatte
   const weightLb = getScaleWeightLb(pumpkin);
   if (weightLb === null) return null;
 
-  const resultType = pumpkin.resultType ?? 'official';
+  const resultType = getResultType(pumpkin);
   const resultMark = resultType !== 'official' && RESULT_TYPE_LABELS[resultType].toLowerCase();
   const lastEstimate = findLastEstimate(measurements, pumpkin.weighOffDate);
   const facts = lastEstimate && [
