@@ -48,10 +48,10 @@ async function chooseSubjectId(noun: ToolSubject, plants: PlantSummary[]): Promi
 
 function UnlockedHub(): ReactElement {
   const isGuest = useAccount()?.email === null;
-  const plantsQuery = useSeasonPlants(useSelectedSeason());
+  const { data: plants, refetch } = useSeasonPlants(useSelectedSeason());
 
   async function openTool(noun: ToolSubject, routeName: string): Promise<void> {
-    const id = await chooseSubjectId(noun, plantsQuery.data ?? (await plantsQuery.refetch()).data ?? []);
+    const id = await chooseSubjectId(noun, plants ?? (await refetch()).data ?? []);
     if (id !== undefined) router.navigate(`/${noun}s/${id}/${routeName}`);
   }
 
