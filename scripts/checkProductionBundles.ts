@@ -3,6 +3,7 @@ import path from 'node:path';
 
 const EXPORT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
+const MAX_IOS_BUNDLE_SIZE_MB = 6;
 
 function findSourceMap(platform: string): string {
   const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
@@ -21,5 +22,8 @@ for (const platform of PLATFORMS) {
   if (devSources.length > 0) throw new Error(`the ${platform} bundle contains ${devSources.join(', ')}`);
 
   const bundleSizeMb = statSync(sourceMapPath.replace(/\.map$/, '')).size / 1e6;
+  if (platform === 'ios' && bundleSizeMb > MAX_IOS_BUNDLE_SIZE_MB) {
+    throw new RangeError(`the ios bundle must be at most ${MAX_IOS_BUNDLE_SIZE_MB} MB, got ${bundleSizeMb} MB`);
+  }
   console.log(`${platform}: ${bundleSizeMb.toFixed(2)} MB from ${sources.length} modules, none of them in dev/`);
 }
