@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { PAGE_MARGIN } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { goBack } from './goBack';
 import { useBackButton } from './useBackButton';
@@ -36,11 +37,21 @@ export function ScreenHeader({ title, subtitle, exitButton, onExit, children }: 
     <View style={styles.header}>
       {exitButton && <IconButton {...EXIT_BUTTONS[exitButton]} onPress={onExit ?? goBack} style={styles.exitButton} />}
       <View style={styles.titles}>
-        <Text role="heading" variant={exitButton ? 'section' : 'title'} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={exitButton ? 'section' : 'title'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -46,7 +46,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <Icon icon={icon} size={22} color={color} />
-            <Text variant="tab" color={color} isEmphasized={isSelected} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="tab"
+              color={color}
+              isEmphasized={isSelected}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
+            >
               {label}
             </Text>
           </Touchable>

@@ -19,6 +19,9 @@ export const FONT_SIZES = {
 
 export type TextVariant = keyof typeof FONT_SIZES;
 
+/** For text that shares one line with its neighbours, where a larger scale would break words. */
+export const COMPACT_MAX_FONT_SCALE = 1.25;
+
 const MIN_LIGHT_FONT_SIZE = 26;
 /** Fredoka's ascent plus its descent. */
 const NATURAL_LINE_HEIGHT_EM = 1.21;
@@ -51,5 +54,5 @@ export function getLineStyle(fontSize: number, adjustsFontSizeToFit = false): Te
 /** Display sizes already fill their space, so they follow the system text size less. */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= FONT_SIZES.statement) return 1;
-  return fontSize >= FONT_SIZES.title ? 1.25 : 1.6;
+  return fontSize >= FONT_SIZES.title ? COMPACT_MAX_FONT_SCALE : 1.6;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCountingValue } from '@/hooks/useCountingValue';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { HeroNumber } from './HeroNumber';
 import { Text } from './Text';
@@ -42,10 +43,21 @@ export function Hero({ value, formatValue, unit, caption, facts = [] }: HeroProp
       <View style={styles.facts}>
         {visibleFacts.map((fact) => (
           <View key={fact.label} accessible role="group" aria-label={`${fact.label} ${fact.value}`}>
-            <Text variant="caption" color="secondaryText" align="right" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              align="right"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              numberOfLines={2}
+            >
               {fact.label}
             </Text>
-            <Text variant="section" color={fact.isAccented ? 'accentText' : 'text'} align="right">
+            <Text
+              variant="section"
+              color={fact.isAccented ? 'accentText' : 'text'}
+              align="right"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {fact.value}
             </Text>
           </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/lib/platform/haptics';
 import { RADII } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 import { SurfaceContext, useColors } from '@/theme/useTheme';
 
 import type { Option } from './option';
@@ -40,7 +41,14 @@ export function SegmentedControl<Value>({
             }}
             style={[styles.segment, isSelected && { backgroundColor: colors.control }]}
           >
-            <Text color={isSelected ? 'text' : 'secondaryText'} isEmphasized={isSelected} align="center">
+            <Text
+              color={isSelected ? 'text' : 'secondaryText'}
+              isEmphasized={isSelected}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -23,13 +24,13 @@ interface StatTileProps {
 export function StatTile({ label, value, caption, isAccented = false }: StatTileProps): ReactElement {
   return (
     <Card accessible role="group" aria-label={`${label}: ${value} ${caption}`} style={styles.statTile}>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} color="secondaryText">
         {label}
       </Text>
       <Text variant="section" color={isAccented ? 'accentText' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} color="secondaryText">
         {caption}
       </Text>
     </Card>
@@ -47,7 +48,7 @@ export function ActionTile({ label, icon, onPress }: ActionTileProps): ReactElem
     <Touchable onPress={onPress} style={styles.actionTarget}>
       <Card style={styles.actionTile}>
         <Icon icon={icon} color="accentText" />
-        <Text variant="caption" align="center">
+        <Text variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} align="center">
           {label}
         </Text>
       </Card>
