@@ -5,7 +5,7 @@ import { convertFromInches, convertToInches, parseLength } from './length';
 const PROPERTY_OPTIONS = { seed: 340 };
 
 describe('parseLength', () => {
-  it.each(['93,5', '93.5', '93 1/2', '93-1/2', '93½', '93 ½', ' 93.50 ', '93 4/8', '９３.５'])(
+  it.each(['93,5', '93.5', '93 1/2', '93-1/2', '93½', '93 ½', ' 93.50 ', '93 4/8', '９３.５', '٩٣٫٥'])(
     'reads %j as 93.5',
     (text) => {
       expect(parseLength(text)).toBe(93.5);

@@ -1,5 +1,5 @@
 import { MAX_LENGTH_IN, MIN_LENGTH_IN } from './limits';
-import { roundToDigits } from './numbers';
+import { normalizeNumberText, roundToDigits } from './numbers';
 
 export const LENGTH_UNITS = ['in', 'cm'] as const;
 
@@ -15,8 +15,8 @@ const FRACTION_GLYPH_PATTERN = /[¼-¾⅐-⅞]/g;
 
 /** Reads "93.5", "93,5", "93 1/2", "93-1/2" or "93½". Returns null for any other text. */
 export function parseLength(text: string): number | null {
-  // NFKC expands "½" to "1⁄2"; the inserted space keeps it apart from the whole number.
-  const normalizedText = text.replace(FRACTION_GLYPH_PATTERN, ' $&').normalize('NFKC').trim();
+  // Normalization expands "½" to "1⁄2"; the inserted space keeps it apart from the whole number.
+  const normalizedText = normalizeNumberText(text.replace(FRACTION_GLYPH_PATTERN, ' $&'));
   if (DECIMAL_PATTERN.test(normalizedText)) {
     return Number(normalizedText.replace(',', '.'));
   }
