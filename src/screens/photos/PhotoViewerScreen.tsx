@@ -19,7 +19,6 @@ import { Text } from '@/components/ui/Text';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useFormatter } from '@/hooks/useFormatter';
-import { clampNumber } from '@/lib/domain/numbers';
 import { getPhotoDate } from '@/lib/domain/photos';
 import { filterPhotosByTag, listTags } from '@/lib/domain/photoTags';
 import type { Photo } from '@/lib/domain/records';
@@ -86,10 +85,17 @@ function PhotoViewer({ collection }: { collection: PhotoCollection }): ReactElem
   const paddingBottom = useBottomPadding();
   // Read once, so that removing the filter's tag from a photo does not take it off the screen.
   const [photoIds] = useState(() => listIds(filterPhotosByTag(collection.photos, tag)));
-  const [requestedIndex, setIndex] = useState(photoIds.indexOf(photoId));
+  const [selectedId, setSelectedId] = useState(photoId);
   const photos = collection.photos.filter(({ id }) => photoIds.includes(id));
-  const index = clampNumber(requestedIndex, 0, photos.length - 1);
+  // Counting the remaining photos before the selected one keeps it on screen when others are deleted, and moves on to
+  // the next when it is deleted itself.
+  const earlierIds = photoIds.slice(0, Math.max(photoIds.indexOf(selectedId), 0));
+  const index = Math.min(photos.filter(({ id }) => earlierIds.includes(id)).length, photos.length - 1);
   const photo = photos[index];
+
+  function setIndex(nextIndex: number): void {
+    setSelectedId(photos[nextIndex]?.id ?? selectedId);
+  }
 
   const deleteAction = useAsyncAction(async (id: string) => {
     const isConfirmed = await requestDeletion(

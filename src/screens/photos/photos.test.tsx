@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getRecord, listRecords } from '@/lib/repositories/recordStorage';
+import { deleteRecords } from '@/lib/repositories/recordWrites';
 import { savePickContext } from '@/stores/pickContextStorage';
 import { buildPickedPhoto, createFakePhotoPicker } from '@dev/fakes/fakePhotoPicker';
 import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
@@ -194,4 +195,17 @@ describe('deleting', () => {
 
     expect(await services.photoStorage.listPhotoIds()).toEqual([]);
   });
+});
+
+it('keeps the viewed photo on screen when another device deletes an earlier one', async () => {
+  const oldestPhoto = buildPhoto({ ...owner, takenAt: '2026-07-01T08:00:00' });
+  const { database } = await renderApp(`/photos/old${scopeQuery}`, {
+    records: { ...records, photo: [newPhoto, oldPhoto, oldestPhoto] },
+  });
+  await pressControl('Edit tags: Leaves');
+  await deleteRecords(database, 'photo', ['new']);
+
+  await pressControl('Save tags');
+
+  expect(screen.getByText(/1 of 2$/)).toBeOnTheScreen();
 });
