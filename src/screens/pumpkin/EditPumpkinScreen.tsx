@@ -8,6 +8,7 @@ import { useDatabase } from '@/hooks/useDatabase';
 import { useForm } from '@/hooks/useForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { countPumpkinDependents, deleteWithDependents } from '@/lib/repositories/deleteCascade';
+import { updateWithMilestones } from '@/lib/repositories/milestoneRepository';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
 import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
@@ -36,7 +37,9 @@ function EditPumpkinForm({ pumpkin, plant, measurements }: PumpkinHistory): Reac
     schema: createPumpkinFormSchema(formatter, measurements[0]?.date ?? pumpkin.weighOffDate),
     async onSubmit({ changedFields, finish }) {
       if (!(await confirmChanges(pumpkin, changedFields))) return;
-      await updateRecord(database, 'pumpkin', pumpkin.id, changedFields);
+      await updateWithMilestones(database, plant.id, (transaction) =>
+        updateRecord(transaction, 'pumpkin', pumpkin.id, changedFields),
+      );
       finish();
     },
   });
