@@ -51,7 +51,7 @@ export async function chooseYardstickPhoto(device: Device) {
 }
 
 /** `pointsByHandle` is in image coordinates. */
-export async function dragHandles({ page }: Device, pointsByHandle: Record<string, number[]>) {
+async function dragHandles({ page }: Device, pointsByHandle: Record<string, number[]>) {
   for (const [name, [x, y]] of Object.entries(pointsByHandle)) {
     const handle = await page.getByRole('slider', { name }).boundingBox();
     const image = await page.getByRole('img', { name: /photo$/ }).boundingBox();

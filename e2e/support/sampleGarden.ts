@@ -30,7 +30,7 @@ export const northPlot = buildPlant({
 });
 export const barnSide = buildPlant({ name: 'Barn side', seedLabel: '1885 Werner', sowDate: '2026-04-20' });
 export const creekBed = buildPlant({ name: 'Creek bed', seedLabel: '1,624.8 Example 2024', sowDate: '2026-07-12' });
-export const oldOrchard = buildPlant({ name: 'Old orchard', seedLabel: '1501 Vander', seasonYear: 2025 });
+const oldOrchard = buildPlant({ name: 'Old orchard', seedLabel: '1501 Vander', seasonYear: 2025 });
 
 export const bertha = buildPumpkin({
   plantId: northPlot.id,

@@ -16,7 +16,7 @@ afterEach(async () => {
   jest.restoreAllMocks();
 });
 
-it('case 13: loads a photo after the path of the document directory changes', async () => {
+it('loads a photo after the path of the document directory changes', async () => {
   const localUri = await photoStorage.storeFile('photo', createFile(Paths.cache).uri);
   const movedDirectory = new Directory('file:///mock/moved/');
   movedDirectory.create({ intermediates: true });

@@ -5,13 +5,13 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
 
+import { IconArtwork } from '@/components/illustrations/IconArtwork';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { requestConfirmation } from '@/components/sheets/requestConfirmation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -57,7 +57,7 @@ function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElem
         }
       >
         <EmptyState
-          artwork={<IconCircle icon={KeyRound} />}
+          artwork={<IconArtwork icon={KeyRound} />}
           title="Your recovery code"
           message="If you forget your password, this code is the only way back in. Keep it away from this phone, such as with your seeds."
         >

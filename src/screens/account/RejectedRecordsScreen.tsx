@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 
+import { IconArtwork } from '@/components/illustrations/IconArtwork';
 import { QueryFallback } from '@/components/layout/QueryFallback';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconCircle } from '@/components/ui/IconCircle';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -62,7 +62,7 @@ function RejectionList({ rejections }: { rejections: Rejection[] }): ReactElemen
   if (rejections.length === 0) {
     return (
       <EmptyState
-        artwork={<IconCircle icon={CloudCheck} />}
+        artwork={<IconArtwork icon={CloudCheck} />}
         title="Nothing to fix"
         message="No record is being held back from your backup."
       >

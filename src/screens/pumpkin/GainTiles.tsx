@@ -7,7 +7,7 @@ import type { EstimatedMeasurement } from '@/lib/domain/estimate';
 import { calculateWeeklyAverageGainLb, findBestDailyGain, listDailyGains } from '@/lib/domain/growth';
 
 export function GainTiles({ measurements }: { measurements: EstimatedMeasurement[] }): ReactElement {
-  const { formatGain, formatDate, weightUnit } = useFormatter();
+  const { formatGain, formatMonthAndDay, weightUnit } = useFormatter();
   const dailyGains = listDailyGains(measurements);
   const latestGain = dailyGains.at(-1);
   const bestGain = findBestDailyGain(dailyGains);
@@ -23,7 +23,7 @@ export function GainTiles({ measurements }: { measurements: EstimatedMeasurement
       <StatTile
         label="Best day"
         value={formatGain(bestGain.gainLb)}
-        caption={`${weightUnit}, ${formatDate(bestGain.date)}`}
+        caption={`${weightUnit}, ${formatMonthAndDay(bestGain.date)}`}
       />
     </TileRow>
   );

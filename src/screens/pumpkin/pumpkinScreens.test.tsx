@@ -29,6 +29,20 @@ describe('Pumpkin detail', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Add measurement', 'measure'],
+    ['Chart', 'chart'],
+    ['Photo estimate', 'photo-estimate'],
+    ['Record weigh-off', 'weigh-off'],
+    ['Share a picture', 'share'],
+  ])('opens "%s"', async (buttonName, expectedRouteName) => {
+    await renderApp(detailUrl, { records });
+
+    await pressControl(buttonName);
+
+    expect(screen).toHavePathname(`${detailUrl}/${expectedRouteName}`);
+  });
+
   it('recomputes the gain when a past row is corrected', async () => {
     await renderApp(detailUrl, { records });
     await pressControl(/^Aug 10, CC 146.5/);

@@ -53,7 +53,7 @@ export function ResultCard({ label, weightLb, badge, differencePercent }: Result
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 20, borderRadius: RADII.card },
+  card: { padding: 20, borderRadius: RADII.card, backgroundColor: GRADIENT_COLORS[1] },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
   badge: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: 10, backgroundColor: COLORS.light.text },
   artwork: { alignItems: 'center', marginTop: 20 },
