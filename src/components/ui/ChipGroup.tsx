@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/lib/platform/haptics';
 import { PAGE_MARGIN } from '@/theme/tokens';
@@ -24,40 +24,46 @@ export function ChipGroup<Value>({
   onChange,
   isScrollable = false,
 }: ChipGroupProps<Value>): ReactElement {
-  const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, isScrollable ? styles.padded : styles.wrapping]}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => {
-            playSelectionHaptic();
-            onChange(option.value);
-          }}
-        />
-      ))}
-    </View>
-  );
-  if (!isScrollable) return group;
+  function renderChip(option: Option<Value>): ReactElement {
+    return (
+      <Chip
+        key={String(option.value)}
+        role="radio"
+        aria-checked={option.value === value}
+        label={option.label}
+        icon={option.icon}
+        isSelected={option.value === value}
+        onPress={() => {
+          playSelectionHaptic();
+          onChange(option.value);
+        }}
+      />
+    );
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      {group}
-    </ScrollView>
+    <View role="radiogroup" aria-label={label} style={isScrollable ? styles.fullWidth : styles.wrapping}>
+      {isScrollable ? (
+        <FlatList
+          horizontal
+          data={options}
+          keyExtractor={(option) => String(option.value)}
+          renderItem={({ item }) => renderChip(item)}
+          windowSize={5}
+          removeClippedSubviews={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.line}
+        />
+      ) : (
+        options.map(renderChip)
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: 8 },
-  wrapping: { flexWrap: 'wrap' },
-  padded: { paddingHorizontal: PAGE_MARGIN },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -PAGE_MARGIN },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  fullWidth: { marginHorizontal: -PAGE_MARGIN },
+  line: { gap: 8, paddingHorizontal: PAGE_MARGIN },
 });

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -12,17 +12,13 @@ import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { EntryList } from './EntryList';
 import { openEntryForm } from './journalRoutes';
 
-/** The later chips start past the edge of the screen, and mount in a background render. */
-const INITIAL_CHIP_COUNT = 6;
-
 export function JournalScreen(): ReactElement {
   const plants = usePlants();
   const currentYear = getYear(useToday());
   const [chosenPlantId, setChosenPlantId] = useState<string | null>(null);
   // The filter ends when its plant is deleted.
   const plantId = plants.find(({ id }) => id === chosenPlantId)?.id ?? null;
-  const chipCount = Math.max(INITIAL_CHIP_COUNT, useDeferredValue(plants.length, 0));
-  const plantOptions = plants.slice(0, chipCount).map(({ id, name, seasonYear }) => ({
+  const plantOptions = plants.map(({ id, name, seasonYear }) => ({
     value: id,
     label: seasonYear === currentYear ? name : `${name}, ${seasonYear}`,
   }));
