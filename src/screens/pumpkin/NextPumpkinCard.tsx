@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,8 +16,7 @@ interface NextPumpkinCardProps {
   seasonYear: number;
 }
 
-/** Continues the grower's round with the next growing pumpkin that has no measurement today. */
-export function NextPumpkinCard({ currentPumpkinId, seasonYear }: NextPumpkinCardProps): ReactElement | null {
+function NextPumpkinLink({ currentPumpkinId, seasonYear }: NextPumpkinCardProps): ReactElement | null {
   const formatter = useFormatter();
   const { data: plants = [] } = useSeasonPlants(seasonYear);
   const summaries = plants.flatMap(({ pumpkins }) => pumpkins);
@@ -34,6 +33,12 @@ export function NextPumpkinCard({ currentPumpkinId, seasonYear }: NextPumpkinCar
       />
     </Card>
   );
+}
+
+/** After a save, continues the grower's round with the next growing pumpkin that has no measurement today. */
+export function NextPumpkinCard(props: NextPumpkinCardProps): ReactElement | null {
+  const { isJustMeasured } = useLocalSearchParams<{ isJustMeasured?: string }>();
+  return isJustMeasured === 'true' ? <NextPumpkinLink {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { DeferredContent } from '@/components/layout/DeferredContent';
 import { PumpkinLoader } from '@/components/layout/PumpkinLoader';
@@ -21,8 +21,22 @@ import { PumpkinFactsSection } from './PumpkinFactsSection';
 import { PumpkinHero } from './PumpkinHero';
 import { RecentMeasurementsSection } from './RecentMeasurementsSection';
 
-function PumpkinDetail({ pumpkin, plant, measurements }: PumpkinHistory): ReactElement {
-  const { isJustMeasured } = useLocalSearchParams<{ isJustMeasured?: string }>();
+// Saving a measurement changes the route's parameters and then the data, so both components are memoized.
+
+const LowerSections = memo(function LowerSections({
+  pumpkin,
+  plant,
+}: Omit<PumpkinHistory, 'measurements'>): ReactElement {
+  return (
+    <DeferredContent>
+      <MilestonesSection plantId={plant.id} pumpkinId={pumpkin.id} />
+      <PhotosSection plantId={plant.id} pumpkinId={pumpkin.id} />
+      <PumpkinFactsSection pumpkin={pumpkin} plant={plant} />
+    </DeferredContent>
+  );
+});
+
+const PumpkinDetail = memo(function PumpkinDetail({ pumpkin, plant, measurements }: PumpkinHistory): ReactElement {
   return (
     <Screen>
       <ScreenHeader
@@ -39,18 +53,14 @@ function PumpkinDetail({ pumpkin, plant, measurements }: PumpkinHistory): ReactE
       <ScrollBody>
         <PumpkinHero pumpkin={pumpkin} measurements={measurements} />
         {measurements.length > 0 && <GainTiles measurements={measurements} />}
-        {isJustMeasured === 'true' && <NextPumpkinCard currentPumpkinId={pumpkin.id} seasonYear={plant.seasonYear} />}
+        <NextPumpkinCard currentPumpkinId={pumpkin.id} seasonYear={plant.seasonYear} />
         <PumpkinActions pumpkin={pumpkin} />
         {measurements.length > 0 && <RecentMeasurementsSection pumpkinId={pumpkin.id} measurements={measurements} />}
-        <DeferredContent>
-          <MilestonesSection plantId={plant.id} pumpkinId={pumpkin.id} />
-          <PhotosSection plantId={plant.id} pumpkinId={pumpkin.id} />
-          <PumpkinFactsSection pumpkin={pumpkin} plant={plant} />
-        </DeferredContent>
+        <LowerSections pumpkin={pumpkin} plant={plant} />
       </ScrollBody>
     </Screen>
   );
-}
+});
 
 export function PumpkinDetailScreen(): ReactElement {
   return <PumpkinLoader title="Pumpkin" exitButton="back" skeleton="detail" component={PumpkinDetail} />;
