@@ -3,7 +3,7 @@ import { listNextOccurrences, type TaskOccurrence } from './taskOccurrences';
 import { getDatePart } from './wallClock';
 
 /** iOS keeps 64 pending notifications for an app. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 export interface ReminderWindow {
   /** At most MAX_REMINDER_COUNT, earliest first. */

@@ -9,7 +9,7 @@ import {
 } from '@/lib/domain/taskOccurrences';
 
 import { getCarePlan } from './careTaskRepository';
-import { listWeighOffsBetween } from './plannedWeighOffs';
+import { listWeighOffsBetween } from './competitionRepository';
 
 /** An older missed task shows only on its own day. */
 const MAX_MISSED_AGE_DAYS = 14;

@@ -1,16 +1,16 @@
 import type { FormulaId } from '@common/weightFormula';
-import { desc, eq } from 'drizzle-orm';
+import { between, desc, eq, gte } from 'drizzle-orm';
 
 import { isInList } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { competitions, plants, pumpkins } from '@/lib/db/recordTables';
 import { getResultSeasonYear } from '@/lib/domain/leaderboard';
 import { rankPumpkins, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
-import type { Competition, Timestamp } from '@/lib/domain/records';
+import type { Competition, LocalDate, Timestamp } from '@/lib/domain/records';
 
 import { listSeasonPlants } from './plantRepository';
 import { getPumpkinHistory, listPumpkinSummaries, type PumpkinHistory } from './pumpkinRepository';
-import { getRecord } from './recordStorage';
+import { getRecord, listRecords } from './recordStorage';
 
 export interface CompetitionDetails {
   competition: Competition;
@@ -20,6 +20,25 @@ export interface CompetitionDetails {
 /** In date order. */
 export function listCompetitions({ orm }: Database): Promise<Competition[]> {
   return orm.select().from(competitions).orderBy(competitions.date, competitions.createdAt).all();
+}
+
+/** Both bounds are inclusive. */
+export function listWeighOffsBetween(
+  database: Database,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+): Promise<Competition[]> {
+  return listRecords(database, 'competition', between(competitions.date, fromDate, toDate));
+}
+
+export async function findNextWeighOff({ orm }: Database, today: LocalDate): Promise<Competition | null> {
+  const [competition] = await orm
+    .select()
+    .from(competitions)
+    .where(gte(competitions.date, today))
+    .orderBy(competitions.date, competitions.createdAt)
+    .limit(1);
+  return competition ?? null;
 }
 
 export async function getCompetitionDetails(

@@ -4,8 +4,7 @@ import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { countDaysBetween } from '@/lib/domain/dates';
 import type { Competition } from '@/lib/domain/records';
-import { listCompetitions } from '@/lib/repositories/competitionRepository';
-import { findNextWeighOff } from '@/lib/repositories/plannedWeighOffs';
+import { findNextWeighOff, listCompetitions } from '@/lib/repositories/competitionRepository';
 
 export interface UpcomingWeighOff {
   competition: Competition;

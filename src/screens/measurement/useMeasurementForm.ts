@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { requestConfirmation } from '@/components/sheets/requestConfirmation';
+import { requestDeletion } from '@/components/sheets/requestDeletion';
 import { useAsyncAction, DELETE_FAILURE_MESSAGE, type AsyncAction } from '@/hooks/useAsyncAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import type { FieldBinding } from '@/hooks/useForm';
@@ -73,13 +73,10 @@ export function useMeasurementForm(
   });
 
   const deleteAction = useAsyncAction(async (measurement: EstimatedMeasurement) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this measurement?',
-      message: `${pumpkin.label} will have no measurement for ${formatter.formatRelativeDate(measurement.date)}.`,
-      confirmLabel: 'Delete measurement',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
+    const isConfirmed = await requestDeletion(
+      'measurement',
+      `${pumpkin.label} will have no measurement for ${formatter.formatRelativeDate(measurement.date)}.`,
+    );
     if (!isConfirmed) return;
     await deleteRecords(database, 'measurement', [measurement.id]);
     leaveScreen();
