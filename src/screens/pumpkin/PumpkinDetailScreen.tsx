@@ -45,6 +45,11 @@ const PumpkinDetail = memo(function PumpkinDetail({ pumpkin, plant, measurements
         exitButton="back"
       >
         <IconButton
+          icon={Share}
+          label="Share a picture"
+          onPress={() => router.navigate(`/pumpkins/${pumpkin.id}/share`)}
+        />
+        <IconButton
           icon={Pencil}
           label="Edit pumpkin"
           onPress={() => router.navigate(`/pumpkins/${pumpkin.id}/edit`)}
