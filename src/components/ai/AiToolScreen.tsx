@@ -1,9 +1,7 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 import { AiFailure } from './AiFailure';
@@ -32,8 +30,6 @@ export function AiToolScreen({
   children,
 }: AiToolScreenProps): ReactElement {
   const isIdle = state.status === 'idle';
-  const isFocused = useIsFocused();
-  useAndroidBack(isFocused && !isIdle ? reset : null);
 
   return (
     <Screen>

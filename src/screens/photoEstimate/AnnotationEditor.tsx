@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { calculateFocusBox, WHOLE_IMAGE, type Box, type Point } from '@/lib/domain/imageLayout';
 import {
   areMarkersPlaced,
@@ -56,7 +55,6 @@ export function AnnotationEditor({ label, initialPhoto, onFinish, onCancel }: An
   const isFraming = step === 'frame';
   const { title, progress, instruction } = STEPS[step];
   const leaveStep = isFraming ? onCancel : () => showStep('frame');
-  useAndroidBack(leaveStep);
 
   function showStep(nextStep: Step): void {
     setStep(nextStep);

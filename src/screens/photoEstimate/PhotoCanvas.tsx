@@ -43,7 +43,6 @@ export function PhotoCanvas({ photo, label, focusBox, style, children }: PhotoCa
 }
 
 const styles = StyleSheet.create({
-  // Image coordinates start at the left in every locale.
-  canvas: { direction: 'ltr', overflow: 'hidden', borderRadius: RADII.card, backgroundColor: CANVAS_COLORS.control },
+  canvas: { overflow: 'hidden', borderRadius: RADII.card, backgroundColor: CANVAS_COLORS.control },
   image: { position: 'absolute', pointerEvents: 'none' },
 });

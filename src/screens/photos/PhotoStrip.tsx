@@ -19,6 +19,7 @@ export function PhotoStrip({ photos, leading, onPress }: PhotoStripProps): React
   return (
     <FlatList
       horizontal
+      removeClippedSubviews={false}
       data={photos}
       renderItem={({ item }) => <DatedThumbnail photo={item} size={STRIP_TILE_SIZE} onPress={onPress} />}
       ListHeaderComponent={leading}

@@ -44,6 +44,7 @@ export function BackgroundPicker({ photos, selectedPhoto, onSelect, addAction }:
   return (
     <FlatList
       horizontal
+      removeClippedSubviews={false}
       data={photos}
       renderItem={({ item }) => renderOption(item)}
       ListHeaderComponent={
