@@ -70,7 +70,7 @@ for (const [name, ccText, buttonName] of [
 ]) {
   defineScene(`measurement-${name}-sheet`, async (device) => {
     await device.launchApp(`/pumpkins/${bertha.id}/measure`, sampleGarden);
-    await enterLengths(device, ccText, '100', '90');
+    await enterLengths(device, ccText, '101', '91');
     await device.pressControl(buttonName);
   });
 }

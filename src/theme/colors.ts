@@ -2,12 +2,14 @@ export type ColorScheme = 'light' | 'dark';
 
 export interface Colors {
   page: string;
-  /** Cards, sheets and inputs. */
+  /** Sheets, and other surfaces that must hide what is under them. */
   card: string;
-  /** A control on a card or a sheet. */
+  /** Tapes, tracks and badges. */
   control: string;
-  /** A control directly on the page, where the glow shows through. */
+  // In the dark theme these three are translucent, so that they stay lighter than a glow behind them.
+  pageCard: string;
   pageControl: string;
+  cardControl: string;
   hairline: string;
   text: string;
   secondaryText: string;
@@ -29,7 +31,9 @@ export const COLORS: Readonly<Record<ColorScheme, Readonly<Colors>>> = {
     page: '#0f0b0a',
     card: '#1c1614',
     control: '#2a211e',
+    pageCard: 'rgba(255, 225, 205, 0.055)',
     pageControl: 'rgba(255, 235, 225, 0.09)',
+    cardControl: 'rgba(255, 225, 205, 0.1)',
     hairline: '#342825',
     text: '#f7f1ee',
     secondaryText: '#b39c93',
@@ -47,7 +51,9 @@ export const COLORS: Readonly<Record<ColorScheme, Readonly<Colors>>> = {
     page: '#f8f4ef',
     card: '#ffffff',
     control: '#ede5dc',
+    pageCard: '#ffffff',
     pageControl: '#ffffff',
+    cardControl: '#ede5dc',
     hairline: '#e2d8cd',
     text: '#17110e',
     secondaryText: '#6b5c54',

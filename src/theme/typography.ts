@@ -27,7 +27,7 @@ const MIN_LIGHT_FONT_SIZE = 26;
 const NATURAL_LINE_HEIGHT_EM = 1.21;
 
 /** Each weight is a font family of its own, because Android does not select a file from fontWeight. */
-export function getFontFamily(fontSize: number, isEmphasized: boolean): keyof typeof FONT_FILES {
+function getFontFamily(fontSize: number, isEmphasized: boolean): keyof typeof FONT_FILES {
   if (isEmphasized) return 'Fredoka_500Medium';
   return fontSize >= MIN_LIGHT_FONT_SIZE ? 'Fredoka_300Light' : 'Fredoka_400Regular';
 }

@@ -13,7 +13,7 @@ export function useColors(): Colors {
 
 export function useControlColor(): string {
   const colors = useColors();
-  return useContext(SurfaceContext) === 'card' ? colors.control : colors.pageControl;
+  return useContext(SurfaceContext) === 'card' ? colors.cardControl : colors.pageControl;
 }
 
 /** Builds a style sheet once for each colour scheme, and returns the hook that selects the current one. */

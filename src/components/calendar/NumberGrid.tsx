@@ -58,7 +58,7 @@ const useStyles = createStylesHook((colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: 14,
-      backgroundColor: colors.control,
+      backgroundColor: colors.cardControl,
     },
     selected: { backgroundColor: colors.text },
   }),

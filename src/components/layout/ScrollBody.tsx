@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { PAGE_MARGIN } from '@/theme/tokens';
-import { createStylesHook } from '@/theme/useTheme';
+import { createStylesHook, useColors } from '@/theme/useTheme';
 
 import { MIN_BOTTOM_PADDING, useBottomPadding } from './useBottomPadding';
 
@@ -20,6 +21,7 @@ interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
 /** A screen's scrolling content, which keeps the focused input above the keyboard. */
 export function ScrollBody({ footer, contentStyle, refreshControl, children }: ScrollBodyProps): ReactElement {
   const styles = useStyles();
+  const pageColor = useColors().page;
   const paddingBottom = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -40,6 +42,7 @@ export function ScrollBody({ footer, contentStyle, refreshControl, children }: S
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom }]}
           >
+            <LinearGradient colors={[`${pageColor}00`, pageColor]} style={styles.fade} />
             {footer}
           </View>
         </KeyboardStickyView>
@@ -52,6 +55,14 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     scroller: { flex: 1 },
     content: { flexGrow: 1, gap: 12, paddingHorizontal: PAGE_MARGIN, paddingBottom: MIN_BOTTOM_PADDING },
+    fade: {
+      position: 'absolute',
+      top: -MIN_BOTTOM_PADDING,
+      left: 0,
+      right: 0,
+      height: MIN_BOTTOM_PADDING,
+      pointerEvents: 'none',
+    },
     footer: { gap: 8, paddingTop: 8, paddingHorizontal: PAGE_MARGIN, backgroundColor: colors.page },
   }),
 );

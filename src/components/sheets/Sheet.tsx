@@ -102,6 +102,7 @@ const useStyles = createStylesHook((colors) =>
       borderRadius: 0,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
+      backgroundColor: colors.card,
     },
     header: { gap: 16, paddingHorizontal: PAGE_MARGIN, paddingTop: 10, paddingBottom: 8 },
     handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, backgroundColor: colors.hairline },

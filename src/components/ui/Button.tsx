@@ -14,8 +14,8 @@ type ButtonVariant = 'primary' | 'secondary' | 'destructive';
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill: keyof Colors; content: keyof Colors }> = {
   primary: { fill: 'text', content: 'invertedText' },
-  secondary: { fill: 'control', content: 'text' },
-  destructive: { fill: 'control', content: 'destructive' },
+  secondary: { fill: 'cardControl', content: 'text' },
+  destructive: { fill: 'cardControl', content: 'destructive' },
 };
 
 interface ButtonProps extends TouchableProps {

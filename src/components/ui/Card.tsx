@@ -20,7 +20,7 @@ export function Card({ style, children, ...viewProps }: ViewProps): ReactElement
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    card: { overflow: 'hidden', padding: 16, borderRadius: RADII.card, backgroundColor: colors.card },
+    card: { overflow: 'hidden', padding: 16, borderRadius: RADII.card, backgroundColor: colors.pageCard },
     background: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   }),
 );

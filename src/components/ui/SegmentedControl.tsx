@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
-  const trackColor = useContext(SurfaceContext) === 'card' ? colors.page : colors.card;
+  const trackColor = useContext(SurfaceContext) === 'card' ? colors.page : colors.pageCard;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: trackColor }]}>
       {options.map((option) => {
@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && { backgroundColor: colors.control }]}
+            style={[styles.segment, isSelected && { backgroundColor: colors.cardControl }]}
           >
             <Text
               color={isSelected ? 'text' : 'secondaryText'}

@@ -42,7 +42,7 @@ export function listRecentMeasurements(database: Database, pumpkinIds: string[])
   return selectRows(database, measurements, { where: isRecent, orderBy: [measurements.date] });
 }
 
-export async function findMeasurementOnDate(
+async function findMeasurementOnDate(
   database: Database,
   pumpkinId: string,
   date: LocalDate,

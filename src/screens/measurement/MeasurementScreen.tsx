@@ -30,7 +30,10 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
   // Read once: saving under another date removes this id while the form is still on screen.
   const [edited] = useState(() => history.measurements.find(({ id }) => id === measurementId));
   const [activeDimension, setActiveDimension] = useState<TapeDimension>('ccIn');
-  const { draft, photosField, dateError, isSubmitted, saveAction, deleteAction } = useMeasurementForm(history, edited);
+  const { draft, photosField, errorSummary, isSubmitted, saveAction, deleteAction } = useMeasurementForm(
+    history,
+    edited,
+  );
 
   return (
     <Screen>
@@ -49,7 +52,7 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
         contentStyle={styles.rows}
         footer={
           <>
-            {dateError !== undefined && <Notice tone="error" message={dateError} />}
+            {errorSummary !== undefined && <Notice tone="error" message={errorSummary} />}
             <Button label="Save measurement" onPress={saveAction.run} />
           </>
         }

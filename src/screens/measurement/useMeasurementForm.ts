@@ -21,12 +21,14 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 import { confirmReplacement } from './measurementQuestions';
 import { reviewDraft } from './reviewDraft';
+import { describeEntryError } from './tapeEntries';
 import { useMeasurementDraft, type MeasurementDraft } from './useMeasurementDraft';
 
 export interface MeasurementForm {
   draft: MeasurementDraft;
   photosField: FieldBinding<PhotoAttachment[]>;
-  dateError: string | undefined;
+  /** Shown beside the save button, because an invalid row may be out of view. */
+  errorSummary: string | undefined;
   /** Row errors show from the first save on. */
   isSubmitted: boolean;
   saveAction: AsyncAction<[]>;
@@ -83,5 +85,7 @@ export function useMeasurementForm(
   }, DELETE_FAILURE_MESSAGE);
 
   const photosField = { value: attachments, onChange: setAttachments };
-  return { draft, photosField, dateError, isSubmitted, saveAction, deleteAction };
+  const hasInvalidRow = Object.values(draft.entries).some((entry) => describeEntryError(entry, formatter));
+  const errorSummary = isSubmitted && hasInvalidRow ? 'Check the marked lengths.' : dateError;
+  return { draft, photosField, errorSummary, isSubmitted, saveAction, deleteAction };
 }

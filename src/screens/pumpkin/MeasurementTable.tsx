@@ -31,10 +31,10 @@ function Cell({ variant, style, ...textProps }: TextProps): ReactElement {
 
 export function MeasurementTableHeader(): ReactElement {
   const { weightUnit } = useFormatter();
-  const titles = [...TAPE_DIMENSIONS.map((dimension) => DIMENSION_LABELS[dimension].abbreviation), 'OTT', weightUnit];
+  const titles = TAPE_DIMENSIONS.map((dimension) => DIMENSION_LABELS[dimension].abbreviation);
   return (
     <View aria-hidden style={styles.cells}>
-      <Cell variant="caption" align="left" style={styles.dateCell}>
+      <Cell variant="caption" align="left" style={styles.wideCell}>
         Date
       </Cell>
       {titles.map((title) => (
@@ -42,6 +42,10 @@ export function MeasurementTableHeader(): ReactElement {
           {title}
         </Cell>
       ))}
+      <Cell variant="caption" style={styles.wideCell}>
+        OTT
+      </Cell>
+      <Cell variant="caption">{weightUnit}</Cell>
     </View>
   );
 }
@@ -72,13 +76,15 @@ export const MeasurementRow = memo(function MeasurementRow({
       style={styles.row}
     >
       <View style={styles.cells}>
-        <Cell color="text" align="left" style={styles.dateCell}>
+        <Cell color="text" align="left" style={styles.wideCell}>
           {dateText}
         </Cell>
         {TAPE_DIMENSIONS.map((dimension) => (
           <Cell key={dimension}>{formatLength(measurement[dimension])}</Cell>
         ))}
-        <Cell color="text">{formatLength(ottIn)}</Cell>
+        <Cell color="text" style={styles.wideCell}>
+          {formatLength(ottIn)}
+        </Cell>
         <Cell color="text" variant="value">
           {formatWeight(estWeightLb)}
         </Cell>
@@ -96,5 +102,5 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: 4, paddingVertical: 11 },
   cells: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
-  dateCell: { flex: 1.1 },
+  wideCell: { flex: 1.15 },
 });
