@@ -8,10 +8,10 @@ import { migrateDatabase } from '@/lib/db/migrateDatabase';
 
 const MIGRATIONS_DIRECTORY = path.resolve(__dirname, '../../src/lib/db/migrations');
 
-/** Real SQLite in memory, empty or opened from the bytes of a database file. */
-export async function createMemoryDriver(fileBytes?: Uint8Array): Promise<SqlDriver> {
+/** Real SQLite, in memory. */
+export async function createMemoryDriver(): Promise<SqlDriver> {
   const { Database } = await initSqlJs();
-  const connection = new Database(fileBytes);
+  const connection = new Database();
   return {
     async executeSql(sql, params) {
       const [result] = connection.exec(sql, params);
