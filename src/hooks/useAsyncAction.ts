@@ -8,7 +8,7 @@ export const SAVE_FAILURE_MESSAGE =
 export const DELETE_FAILURE_MESSAGE = 'Could not delete it. Nothing was changed.';
 
 export interface AsyncAction<Params extends unknown[]> {
-  run: (...params: Params) => Promise<void>;
+  runAction: (...params: Params) => Promise<void>;
   isPending: boolean;
 }
 
@@ -36,5 +36,5 @@ export function useAsyncAction<Params extends unknown[]>(
     }
   }
 
-  return { run: runAction, isPending };
+  return { runAction: runAction, isPending };
 }

@@ -8,7 +8,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 
 export interface FormSubmission {
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   /** Shown beside the save button, because the invalid field may be out of view. */
   errorSummary: string | null;
@@ -31,7 +31,7 @@ export interface SubmittedForm<Fields> {
   /** The fields that the grower changed. Saving only these keeps the stored value of the others. */
   changedFields: Partial<Fields>;
   /** Call after saving. It confirms the save with a haptic, and leaves without asking about changes. */
-  finish: LeaveGuard['leaveScreen'];
+  completeSubmission: LeaveGuard['leaveScreen'];
 }
 
 interface FormOptions<Values, Fields> {
@@ -61,7 +61,7 @@ export function useForm<Values extends object, Fields extends object>({
   const [initialFields] = useState(() => schema.safeParse(initialValues).data);
   const formik = useFormik<Values>({ initialValues, onSubmit: submitValidValues });
   const { leaveScreen, hasLeftScreen } = useLeaveGuard(formik.dirty && !isSaved);
-  const submission = useAsyncAction(formik.submitForm);
+  const submitAction = useAsyncAction(formik.submitForm);
   const issues = formik.submitCount > 0 ? (schema.safeParse(formik.values).error?.issues ?? []) : [];
 
   async function submitValidValues(values: Values): Promise<void> {
@@ -70,7 +70,7 @@ export function useForm<Values extends object, Fields extends object>({
     await onSubmit({
       fields,
       changedFields: pickChangedFields(fields, initialFields),
-      finish(navigate) {
+      completeSubmission(navigate) {
         playSuccessHaptic();
         leaveScreen(navigate);
       },
@@ -85,8 +85,8 @@ export function useForm<Values extends object, Fields extends object>({
       onChange: (value) => void formik.setFieldValue(name, value, false),
       error: issues.find(({ path }) => path[0] === name)?.message,
     }),
-    submit: submission.run,
-    isSubmitting: submission.isPending,
+    submitForm: submitAction.runAction,
+    isSubmitting: submitAction.isPending,
     errorSummary: issues.length > 0 ? 'Check the marked fields.' : null,
     leaveScreen,
   };

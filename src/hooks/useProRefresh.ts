@@ -23,7 +23,7 @@ export function useProRefresh(): void {
       void Promise.allSettled([refreshEntitlement(api), redeemUnfinishedPurchase(api, billing)]);
     }
 
-    function refreshAll(): void {
+    function refreshProData(): void {
       checkEntitlement();
       void queryClient.refetchQueries({ queryKey: [LEADERBOARD_QUERY_SCOPE], type: 'active', stale: true });
     }
@@ -31,8 +31,8 @@ export function useProRefresh(): void {
     checkEntitlement();
     const unsubscribeFunctions = [
       billing.subscribeToPurchases(checkEntitlement),
-      subscribeToForeground(refreshAll),
-      network.subscribeToChanges((isOnline) => isOnline && refreshAll()),
+      subscribeToForeground(refreshProData),
+      network.subscribeToChanges((isOnline) => isOnline && refreshProData()),
     ];
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [api, billing, network, queryClient, userId]);

@@ -13,7 +13,6 @@ import { showToast } from '@/stores/toastStore';
 import { useServices } from './useServices';
 import { useStartSession } from './useStartSession';
 
-
 function requestAccountChoice(): Promise<'signIn' | 'signUp' | 'guest' | undefined> {
   return requestChoice({
     title: 'This needs an account',
@@ -35,7 +34,7 @@ export function useRequireAccount(): () => Promise<boolean> {
   useFocusEffect(useCallback(() => resolveOnFocus.current?.(), []));
 
   /** Resolves when the grower is back on the calling screen. */
-  function visitScreen(href: Href): Promise<void> {
+  function openScreenAndWait(href: Href): Promise<void> {
     return new Promise((resolve) => {
       resolveOnFocus.current = resolve;
       router.push(href);
@@ -53,8 +52,8 @@ export function useRequireAccount(): () => Promise<boolean> {
   return async () => {
     if (hasAccount()) return true;
     const choice = await requestAccountChoice();
-    if (choice === 'signIn') await visitScreen('/sign-in');
-    if (choice === 'signUp') await visitScreen('/create-account');
+    if (choice === 'signIn') await openScreenAndWait('/sign-in');
+    if (choice === 'signUp') await openScreenAndWait('/create-account');
     if (choice === 'guest') await startGuestSession();
     return hasAccount();
   };

@@ -13,12 +13,12 @@ export const SYNC_FAILURE_MESSAGE = 'Could not sync. Your changes are safe on th
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | undefined {
   const colors = useColors();
   const account = useAccount();
-  const sync = useAsyncAction(useSyncScheduler().syncRecords, SYNC_FAILURE_MESSAGE);
+  const syncAction = useAsyncAction(useSyncScheduler().syncRecords, SYNC_FAILURE_MESSAGE);
   if (!account) return undefined;
   return (
     <RefreshControl
-      refreshing={sync.isPending}
-      onRefresh={sync.run}
+      refreshing={syncAction.isPending}
+      onRefresh={syncAction.runAction}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.card}

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 export interface SheetOptions<Result> {
   title: string;
   message?: string;
-  renderContent: (close: (result?: Result) => void) => ReactNode;
+  renderContent: (closeSheet: (result?: Result) => void) => ReactNode;
 }
 
 export interface OpenSheet {
@@ -15,14 +15,14 @@ export interface OpenSheet {
   content: ReactNode;
   /** True while the sheet animates out. */
   isClosing: boolean;
-  dismiss: () => void;
+  dismissSheet: () => void;
 }
 
 export const useSheetStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
 let nextSheetId = 1;
 
-/** Shows a bottom sheet. Resolves with the value passed to `close`, or with undefined when the grower dismisses it. */
+/** Shows a bottom sheet. Resolves with the value passed to closeSheet, or with undefined when the grower dismisses it. */
 export function showSheet<Result>({
   title,
   message,
@@ -48,7 +48,7 @@ export function showSheet<Result>({
       message,
       content: renderContent(closeSheet),
       isClosing: false,
-      dismiss: () => closeSheet(),
+      dismissSheet: () => closeSheet(),
     };
     useSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
   });

@@ -23,7 +23,7 @@ interface AiToolScreenProps {
 export function AiToolScreen({
   title,
   subtitle,
-  request: { state, reset },
+  request: { state, resetRequest },
   progressTitle,
   progressPhotoUri,
   result,
@@ -37,11 +37,15 @@ export function AiToolScreen({
         title={title}
         subtitle={subtitle}
         exitButton={isIdle ? 'close' : 'back'}
-        onExit={isIdle ? undefined : reset}
+        onExit={isIdle ? undefined : resetRequest}
       />
       <View style={isIdle && !result ? styles.visible : styles.hidden}>{children}</View>
-      {state.status === 'pending' && <AiProgress title={progressTitle} photoUri={progressPhotoUri} onCancel={reset} />}
-      {state.status === 'failed' && <AiFailure error={state.error} onRetry={state.retry} onDismiss={reset} />}
+      {state.status === 'pending' && (
+        <AiProgress title={progressTitle} photoUri={progressPhotoUri} onCancel={resetRequest} />
+      )}
+      {state.status === 'failed' && (
+        <AiFailure error={state.error} onRetry={state.retryRequest} onDismiss={resetRequest} />
+      )}
       {result}
     </Screen>
   );

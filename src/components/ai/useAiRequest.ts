@@ -7,16 +7,16 @@ import type { ApiClient } from '@/lib/api/apiClient';
 import { hasErrorCode, throwIfAborted } from '@/lib/api/apiError';
 import { refreshEntitlement } from '@/stores/entitlementActions';
 
-type AiRequestState = { status: 'idle' | 'pending' } | { status: 'failed'; error: unknown; retry: () => void };
+type AiRequestState = { status: 'idle' | 'pending' } | { status: 'failed'; error: unknown; retryRequest: () => void };
 
 export interface AiRequestProgress {
   state: AiRequestState;
   /** Aborts a pending request, or dismisses a failure. */
-  reset: () => void;
+  resetRequest: () => void;
 }
 
 export interface AiRequest<Input> extends AiRequestProgress {
-  send: (input: Input) => Promise<void>;
+  sendRequest: (input: Input) => Promise<void>;
 }
 
 /** Runs one AI request at a time. onResult is never called after a failure, a reset or an unmount. */
@@ -51,7 +51,7 @@ export function useAiRequest<Input, Result>(
       onResult(result, input);
     } catch (error) {
       if (signal.aborted) return;
-      endRequest({ status: 'failed', error, retry: () => sendRequest(input) });
+      endRequest({ status: 'failed', error, retryRequest: () => sendRequest(input) });
       // The cached entitlement is outdated. Correcting it shows the Pro hub, which offers to restore the purchase.
       if (hasErrorCode(error, 'pro_required')) await refreshEntitlement(api).catch(console.warn);
     }
@@ -62,5 +62,5 @@ export function useAiRequest<Input, Result>(
     endRequest({ status: 'idle' });
   }
 
-  return { state, send: sendRequest, reset: resetRequest };
+  return { state, sendRequest: sendRequest, resetRequest: resetRequest };
 }

@@ -36,7 +36,7 @@ export function SwipeToDeleteRow({ onDelete, children }: SwipeToDeleteRowProps):
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
-  async function deleteAndClose(): Promise<void> {
+  async function deleteAndCloseRow(): Promise<void> {
     await onDelete();
     swipeable.current?.close();
   }
@@ -49,7 +49,7 @@ export function SwipeToDeleteRow({ onDelete, children }: SwipeToDeleteRowProps):
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       renderRightActions={(_progress, translation) => <DeleteAction translation={translation} />}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillOpen={deleteAndClose}
+      onSwipeableWillOpen={deleteAndCloseRow}
       // With reduced motion the row closes within the release event, before the press that follows it.
       onSwipeableClose={() => setTimeout(() => setIsSwiping(false))}
       containerStyle={styles.container}

@@ -21,7 +21,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
   async function chooseTime(): Promise<void> {
     const time = await showSheet<LocalTime>({
       title: fieldProps.label,
-      renderContent: (close) => <TimePicker initialTime={value} onConfirm={close} />,
+      renderContent: (closeSheet) => <TimePicker initialTime={value} onConfirm={closeSheet} />,
     });
     if (time !== undefined) onChange(time);
   }

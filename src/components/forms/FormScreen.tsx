@@ -30,18 +30,18 @@ export function FormScreen({
   deleteAction,
   children,
 }: FormScreenProps): ReactElement {
-  const deletion = useAsyncAction(async () => deleteAction?.onPress(), DELETE_FAILURE_MESSAGE);
+  const deletionAction = useAsyncAction(async () => deleteAction?.onPress(), DELETE_FAILURE_MESSAGE);
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle} exitButton="close">
-        {deleteAction && <IconButton icon={Trash2} label={deleteAction.label} onPress={deletion.run} />}
+        {deleteAction && <IconButton icon={Trash2} label={deleteAction.label} onPress={deletionAction.runAction} />}
       </ScreenHeader>
       <ScrollBody
         contentStyle={styles.fields}
         footer={
           <>
             {form.errorSummary !== null && <Notice tone="error" message={form.errorSummary} />}
-            <Button label={saveLabel} isPending={form.isSubmitting} onPress={form.submit} />
+            <Button label={saveLabel} isPending={form.isSubmitting} onPress={form.submitForm} />
           </>
         }
       >

@@ -57,7 +57,7 @@ export function usePurchase(): PurchaseControls {
   const [lastAction, setLastAction] = useState<PurchaseAction | null>(null);
   const [outcomeNotice, setOutcomeNotice] = useState<PurchaseNotice | null>(null);
 
-  const attempt = useAsyncAction(async (action: PurchaseAction) => {
+  const storeAction = useAsyncAction(async (action: PurchaseAction) => {
     setLastAction(action);
     setOutcomeNotice(null);
     // The grower must see the price before being asked for an account or a payment.
@@ -79,7 +79,7 @@ export function usePurchase(): PurchaseControls {
     displayPrice: product.data?.displayPrice ?? null,
     outcomeNotice,
     availabilityNotice: getAvailabilityNotice(),
-    pendingAction: attempt.isPending ? lastAction : null,
-    runAction: attempt.run,
+    pendingAction: storeAction.isPending ? lastAction : null,
+    runAction: storeAction.runAction,
   };
 }

@@ -18,7 +18,7 @@ const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 const TIMING = { duration: DURATIONS_MS.standard, easing: Easing.out(Easing.cubic) };
 
-export function Sheet({ id, title, message, content, isClosing, dismiss }: OpenSheet): ReactElement {
+export function Sheet({ id, title, message, content, isClosing, dismissSheet }: OpenSheet): ReactElement {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const marginTop = useSafeAreaInsets().top + MIN_TARGET_SIZE;
@@ -33,12 +33,12 @@ export function Sheet({ id, title, message, content, isClosing, dismiss }: OpenS
     return () => clearTimeout(timer);
   }, [id, isClosing, openFraction]);
 
-  useBackButton(isClosing ? undefined : dismiss);
+  useBackButton(isClosing ? undefined : dismissSheet);
 
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(dismiss);
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(dismissSheet);
       else dragDistance.set(withTiming(0, TIMING));
     });
 
@@ -53,12 +53,12 @@ export function Sheet({ id, title, message, content, isClosing, dismiss }: OpenS
       aria-modal={!isClosing}
       aria-hidden={isClosing}
       aria-label={title}
-      onAccessibilityEscape={dismiss}
+      onAccessibilityEscape={dismissSheet}
       style={styles.overlay}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Animated.View style={[styles.backdrop, backdropOpacity]}>
-          <Pressable role="button" aria-label="Dismiss" onPress={dismiss} style={StyleSheet.absoluteFill} />
+          <Pressable role="button" aria-label="Dismiss" onPress={dismissSheet} style={StyleSheet.absoluteFill} />
         </Animated.View>
         <Animated.View style={[styles.panel, { marginTop }, isClosing && styles.inert, panelPosition]}>
           <Card style={styles.card}>

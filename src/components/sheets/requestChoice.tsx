@@ -57,6 +57,6 @@ export function requestChoice<Value>({
   return showSheet<Value>({
     title,
     message,
-    renderContent: (close) => <OptionList options={options} selectedValue={selectedValue} onChoose={close} />,
+    renderContent: (closeSheet) => <OptionList options={options} selectedValue={selectedValue} onChoose={closeSheet} />,
   });
 }

@@ -21,10 +21,18 @@ export async function requestConfirmation({
   const isConfirmed = await showSheet<boolean>({
     title,
     message,
-    renderContent: (close) => (
+    renderContent: (closeSheet) => (
       <>
-        <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={() => close(true)} />
-        <Button label={cancelLabel} variant={isDestructive ? 'primary' : 'secondary'} onPress={() => close(false)} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => closeSheet(true)}
+        />
+        <Button
+          label={cancelLabel}
+          variant={isDestructive ? 'primary' : 'secondary'}
+          onPress={() => closeSheet(false)}
+        />
       </>
     ),
   });

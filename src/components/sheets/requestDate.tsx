@@ -47,6 +47,6 @@ export function requestDate(options: DateOptions): Promise<LocalDate | null | un
   return showSheet<LocalDate | null>({
     title: options.title,
     message: options.message,
-    renderContent: (close) => <DatePicker {...options} onSelect={close} />,
+    renderContent: (closeSheet) => <DatePicker {...options} onSelect={closeSheet} />,
   });
 }

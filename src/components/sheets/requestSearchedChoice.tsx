@@ -42,5 +42,8 @@ function SearchedList<Value>({ searchLabel, searchOptions, onChoose }: SearchedL
 
 /** Like requestChoice, for a list that may be long. Resolves with undefined when the grower dismisses the sheet. */
 export function requestSearchedChoice<Value>(title: string, options: SearchOptions<Value>): Promise<Value | undefined> {
-  return showSheet<Value>({ title, renderContent: (close) => <SearchedList {...options} onChoose={close} /> });
+  return showSheet<Value>({
+    title,
+    renderContent: (closeSheet) => <SearchedList {...options} onChoose={closeSheet} />,
+  });
 }

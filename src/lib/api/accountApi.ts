@@ -14,7 +14,7 @@ import type {
 import { zAuthTokens, zAuthTokensWithRecoveryCode, zRecoveryCodeResponse } from './generated/zod.gen';
 
 /** With a guest's token, the server carries the guest's records and purchase over to the account. */
-async function sendWithGuestToken<Result>(api: ApiClient, request: ApiRequest<Result>): Promise<Result> {
+async function sendRequestAsGuest<Result>(api: ApiClient, request: ApiRequest<Result>): Promise<Result> {
   try {
     return await api.sendRequest(request);
   } catch (error) {
@@ -28,17 +28,17 @@ export function createGuestAccount(api: ApiClient): Promise<AuthTokens> {
 }
 
 export function signIn(api: ApiClient, body: SignInRequest): Promise<AuthTokens> {
-  return sendWithGuestToken(api, { method: 'POST', path: '/auth/login', body, responseSchema: zAuthTokens });
+  return sendRequestAsGuest(api, { method: 'POST', path: '/auth/login', body, responseSchema: zAuthTokens });
 }
 
 export function signUp(api: ApiClient, body: SignUpRequest): Promise<AuthTokensWithRecoveryCode> {
   const responseSchema = zAuthTokensWithRecoveryCode;
-  return sendWithGuestToken(api, { method: 'POST', path: '/auth/signup', body, responseSchema });
+  return sendRequestAsGuest(api, { method: 'POST', path: '/auth/signup', body, responseSchema });
 }
 
 export function resetPassword(api: ApiClient, body: ResetPasswordRequest): Promise<AuthTokensWithRecoveryCode> {
   const responseSchema = zAuthTokensWithRecoveryCode;
-  return sendWithGuestToken(api, { method: 'POST', path: '/auth/reset-password', body, responseSchema });
+  return sendRequestAsGuest(api, { method: 'POST', path: '/auth/reset-password', body, responseSchema });
 }
 
 export async function changePassword(api: ApiClient, body: ChangePasswordRequest): Promise<void> {

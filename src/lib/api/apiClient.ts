@@ -27,7 +27,7 @@ export function createApiClient(transport: HttpTransport, secureStorage: SecureS
   const sessionStorage = createSessionStorage(secureStorage);
   const pendingRefreshes = new Map<Tokens, Promise<void>>();
 
-  async function sendWithToken<Result>(
+  async function sendValidatedRequest<Result>(
     { responseSchema, ...request }: ApiRequest<Result>,
     accessToken?: string,
   ): Promise<Result> {
@@ -38,7 +38,7 @@ export function createApiClient(transport: HttpTransport, secureStorage: SecureS
 
   async function rotateTokens(tokens: Tokens): Promise<void> {
     try {
-      const { accessToken, refreshToken } = await sendWithToken({
+      const { accessToken, refreshToken } = await sendValidatedRequest({
         method: 'POST',
         path: '/auth/refresh',
         body: { refreshToken: tokens.refreshToken },
@@ -77,14 +77,14 @@ export function createApiClient(transport: HttpTransport, secureStorage: SecureS
   async function sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
     const userId = sessionStorage.getSession()?.account.userId;
     const tokens = getTokens(userId);
-    const result = await sendWithToken(request, tokens.accessToken).catch(async (error: unknown) => {
+    const result = await sendValidatedRequest(request, tokens.accessToken).catch(async (error: unknown) => {
       if (!hasErrorCode(error, 'unauthorized')) throw error;
       await refreshTokens(tokens);
-      return sendWithToken(request, getTokens(userId).accessToken);
+      return sendValidatedRequest(request, getTokens(userId).accessToken);
     });
     assertSameAccount(userId);
     return result;
   }
 
-  return { sessionStorage, sendRequest, sendPublicRequest: (request) => sendWithToken(request) };
+  return { sessionStorage, sendRequest, sendPublicRequest: (request) => sendValidatedRequest(request) };
 }

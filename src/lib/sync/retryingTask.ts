@@ -15,8 +15,8 @@ export const IDLE_STATUS: TaskStatus = { isRunning: false, error: null };
 
 export interface RetryingTask {
   /** Settles with a run that starts after this call. Calls that wait for the same run share it. */
-  run(): Promise<void>;
-  /** Like `run`, but a failure shows only in the status. */
+  queueRun(): Promise<void>;
+  /** Like queueRun, but a failure shows only in the status. */
   runInBackground(): void;
   isBackingOff(): boolean;
   waitUntilIdle(): Promise<void>;
@@ -72,7 +72,7 @@ export function createRetryingTask(
   }
 
   return {
-    run: queueRun,
+    queueRun: queueRun,
     runInBackground,
     isBackingOff: () => failureCount > 0,
     waitUntilIdle: () => mutex.waitForUnlock(),

@@ -55,13 +55,15 @@ export function createSyncScheduler(
       (status) => onStatusChange({ photos: status }),
     );
 
-    async function syncThenUpload(): Promise<void> {
+    async function syncRecordsAndStartUploads(): Promise<void> {
       await earlierTasks;
       await syncRecords(context);
       photos.runInBackground();
     }
 
-    const records = createRetryingTask(syncThenUpload, signal, (status) => onStatusChange({ records: status }));
+    const records = createRetryingTask(syncRecordsAndStartUploads, signal, (status) =>
+      onStatusChange({ records: status }),
+    );
     return { controller, records, photos };
   }
 
@@ -92,12 +94,12 @@ export function createSyncScheduler(
       currentOwnerId = ownerId;
       restartTasks();
     },
-    syncRecords: async () => getTasks().records.run(),
+    syncRecords: async () => getTasks().records.queueRun(),
     async syncRecordsAndPhotos() {
       const { records, photos } = getTasks();
-      await records.run();
+      await records.queueRun();
       await photos.waitUntilIdle();
-      if (await hasPendingChanges(dependencies)) await records.run();
+      if (await hasPendingChanges(dependencies)) await records.queueRun();
     },
     syncInBackground: () => tasks?.records.runInBackground(),
     scheduleSyncAfterWrite() {

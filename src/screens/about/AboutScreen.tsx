@@ -25,7 +25,7 @@ function CreditRow({ title, attribution, url }: Credit): ReactElement {
       title={title}
       subtitle={attribution}
       trailing={<Icon icon={ExternalLink} size={18} color="secondaryText" />}
-      onPress={openAction.run}
+      onPress={openAction.runAction}
     />
   );
 }

@@ -40,7 +40,7 @@ function GuestRows(): ReactElement {
 
 function SignedInRows({ email }: { email: string }): ReactElement {
   const colors = useColors();
-  const signOut = useSignOut();
+  const signOutAction = useSignOut();
   return (
     <List>
       <Row icon={AtSign} title="E-mail" subtitle={email} />
@@ -49,9 +49,9 @@ function SignedInRows({ email }: { email: string }): ReactElement {
       <Row
         icon={LogOut}
         title="Sign out"
-        aria-busy={signOut.isPending}
-        trailing={signOut.isPending ? <ActivityIndicator aria-hidden color={colors.secondaryText} /> : null}
-        onPress={signOut.run}
+        aria-busy={signOutAction.isPending}
+        trailing={signOutAction.isPending ? <ActivityIndicator aria-hidden color={colors.secondaryText} /> : null}
+        onPress={signOutAction.runAction}
       />
     </List>
   );

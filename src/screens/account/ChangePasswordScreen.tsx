@@ -21,10 +21,10 @@ export function ChangePasswordScreen(): ReactElement {
     initialValues: { currentPassword: '', newPassword: '' },
     schema: passwordChangeSchema,
     fieldNamesByErrorCode: { wrong_password: 'currentPassword' },
-    async onSubmit({ fields, finish }) {
+    async onSubmit({ fields, completeSubmission }) {
       await changePassword(api, fields);
       showToast('Password changed');
-      finish();
+      completeSubmission();
     },
   });
 
@@ -43,7 +43,7 @@ export function ChangePasswordScreen(): ReactElement {
         label="New password"
         ref={newPasswordInput}
         {...form.bindField('newPassword')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

@@ -45,7 +45,7 @@ function CreateAccountForm({ onRecoveryCode }: RecoveryCodeFormProps): ReactElem
         label="Password"
         ref={passwordInput}
         {...form.bindField('password')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

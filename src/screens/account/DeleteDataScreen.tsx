@@ -84,9 +84,9 @@ export function DeleteDataScreen(): ReactElement {
     initialValues: { confirmation: '' },
     schema: confirmationSchema,
     describeError: describeDeletionError,
-    async onSubmit({ finish }) {
+    async onSubmit({ completeSubmission }) {
       if (account) await deleteAccount(api);
-      await clearDevice().then(() => finish(), reportIncompleteDeletion);
+      await clearDevice().then(() => completeSubmission(), reportIncompleteDeletion);
     },
   });
 
@@ -108,7 +108,7 @@ export function DeleteDataScreen(): ReactElement {
               label="Delete everything"
               variant="destructive"
               isPending={form.isSubmitting}
-              onPress={form.submit}
+              onPress={form.submitForm}
             />
           </>
         }

@@ -15,9 +15,9 @@ export function DisplayNameScreen(): ReactElement {
   const form = useForm({
     initialValues: { displayName },
     schema: displayNameSchema,
-    async onSubmit({ changedFields, finish }) {
+    async onSubmit({ changedFields, completeSubmission }) {
       updateSettings(changedFields);
-      finish();
+      completeSubmission();
     },
   });
 
@@ -30,7 +30,7 @@ export function DisplayNameScreen(): ReactElement {
         autoFocus
         autoCapitalize="words"
         {...form.bindField('displayName')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

@@ -58,7 +58,7 @@ function ForgotPasswordForm({ onRecoveryCode }: RecoveryCodeFormProps): ReactEle
         label="New password"
         ref={passwordInput}
         {...form.bindField('newPassword')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

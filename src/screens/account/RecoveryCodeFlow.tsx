@@ -25,7 +25,7 @@ export interface RecoveryCodeFormProps {
 function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElement {
   const navigation = useNavigation();
   const isCodeSaved = useRef(false);
-  const sharing = useAsyncAction(
+  const shareAction = useAsyncAction(
     () => Share.share({ message: recoveryCode }, { subject: 'Overtop recovery code' }),
     'Could not share the code. Write it down instead.',
   );
@@ -51,7 +51,7 @@ function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElem
       <ScrollBody
         footer={
           <>
-            <Button label="Copy or save" icon={ShareIcon} variant="secondary" onPress={sharing.run} />
+            <Button label="Copy or save" icon={ShareIcon} variant="secondary" onPress={shareAction.runAction} />
             <Button label="I have saved it" onPress={confirmCodeSaved} />
           </>
         }

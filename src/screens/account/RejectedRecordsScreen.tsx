@@ -54,7 +54,7 @@ async function listRejections(database: Database, formatter: Formatter): Promise
 function RejectionList({ rejections }: { rejections: Rejection[] }): ReactElement {
   const database = useDatabase();
   const scheduler = useSyncScheduler();
-  const retry = useAsyncAction(async () => {
+  const retryAction = useAsyncAction(async () => {
     await requeueRejectedChanges(database);
     await scheduler.syncRecords();
   }, SYNC_FAILURE_MESSAGE);
@@ -81,7 +81,7 @@ function RejectionList({ rejections }: { rejections: Rejection[] }): ReactElemen
           <Row key={id} title={title} subtitle={message} onPress={href ? () => router.navigate(href) : undefined} />
         ))}
       </List>
-      <Button label="Try again" variant="secondary" isPending={retry.isPending} onPress={retry.run} />
+      <Button label="Try again" variant="secondary" isPending={retryAction.isPending} onPress={retryAction.runAction} />
     </>
   );
 }

@@ -30,7 +30,7 @@ function ReplaceRecoveryCodeForm({ onRecoveryCode }: RecoveryCodeFormProps): Rea
       <Text color="secondaryText">
         Lost your code, or has someone else seen it? Enter your password to get a new one. The old code stops working.
       </Text>
-      <PasswordField label="Password" autoFocus {...form.bindField('password')} onSubmitEditing={form.submit} />
+      <PasswordField label="Password" autoFocus {...form.bindField('password')} onSubmitEditing={form.submitForm} />
     </FormScreen>
   );
 }

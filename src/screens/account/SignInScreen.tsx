@@ -65,7 +65,7 @@ export function SignInScreen(): ReactElement {
     },
   });
   const { leaveScreen } = form;
-  const localStart = useAsyncAction(async () => {
+  const skipAction = useAsyncAction(async () => {
     await skipSignIn();
     leaveScreen();
   });
@@ -92,17 +92,17 @@ export function SignInScreen(): ReactElement {
           ref={passwordInput}
           {...form.bindField('password')}
           returnKeyType="go"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
         {form.errorSummary !== null && <Notice tone="error" message={form.errorSummary} />}
         <View style={styles.actions}>
-          <Button label="Sign in" isPending={form.isSubmitting} onPress={form.submit} />
+          <Button label="Sign in" isPending={form.isSubmitting} onPress={form.submitForm} />
           <View style={styles.links}>
             <TextButton label="Create an account" onPress={() => openForm('/create-account')} />
             <TextButton label="Forgot password?" color="secondaryText" onPress={() => openForm('/forgot-password')} />
           </View>
         </View>
-        {isFirstRun && <Button label="Start without an account" variant="secondary" onPress={localStart.run} />}
+        {isFirstRun && <Button label="Start without an account" variant="secondary" onPress={skipAction.runAction} />}
         <Text variant="caption" color="secondaryText" align="center">
           {isFirstRun
             ? 'Works with no signal. Add an account any time.'

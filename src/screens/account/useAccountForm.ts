@@ -32,9 +32,9 @@ export function useAccountForm<Values extends object, Fields extends object>({
       try {
         await onSubmit({
           ...submittedForm,
-          finish() {
+          completeSubmission() {
             // The grower can close the form while the request is under way.
-            if (navigation.isFocused()) submittedForm.finish();
+            if (navigation.isFocused()) submittedForm.completeSubmission();
           },
         });
       } catch (error) {

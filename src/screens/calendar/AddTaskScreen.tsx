@@ -24,10 +24,10 @@ function AddTaskForm(params: NewTaskParams): ReactElement {
   const form = useForm({
     initialValues,
     schema: taskFormSchema,
-    async onSubmit({ fields, finish }) {
+    async onSubmit({ fields, completeSubmission }) {
       await createTask(database, randomUUID(), fields);
       showToast(`Task added for ${formatDateTime(fields.dueAt)}`);
-      finish();
+      completeSubmission();
     },
   });
 

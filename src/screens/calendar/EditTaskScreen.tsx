@@ -24,10 +24,10 @@ function EditTaskForm({ task }: { task: CareTask }): ReactElement {
   const form = useForm({
     initialValues,
     schema: taskFormSchema,
-    async onSubmit({ fields, changedFields, finish }) {
+    async onSubmit({ fields, changedFields, completeSubmission }) {
       const changes = getTaskChanges({ task, initialDate: initialValues.date, fields, changedFields });
       await updateTask(database, task.id, changes);
-      finish();
+      completeSubmission();
     },
   });
 

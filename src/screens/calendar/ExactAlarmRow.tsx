@@ -11,7 +11,7 @@ import { useReminderAccess } from './useReminderAccess';
 export function ExactAlarmRow(): ReactElement | null {
   const { openExactAlarmSettings } = useServices().notifications;
   const { status } = useReminderAccess();
-  const opening = useAsyncAction(
+  const openAction = useAsyncAction(
     async () => openExactAlarmSettings?.(),
     "Could not open it. Search for “Alarms & reminders” in your phone's settings.",
   );
@@ -21,7 +21,7 @@ export function ExactAlarmRow(): ReactElement | null {
       icon={AlarmClock}
       title="Reminders on the minute"
       subtitle="They can come late unless you allow “Alarms & reminders” for Overtop."
-      onPress={opening.run}
+      onPress={openAction.runAction}
     />
   );
 }

@@ -28,7 +28,7 @@ function TaskCard({ occurrence, title, otherOpenCount }: TaskCardProps): ReactEl
   const { formatCount, formatDateTime } = useFormatter();
   const today = useToday();
   const now = useCurrentMinute();
-  const { toggleDone } = useOccurrenceActions(occurrence, title);
+  const { toggleTaskDone } = useOccurrenceActions(occurrence, title);
   const dueText = joinDetails([
     capitalizeText(formatDateTime(occurrence.dueAt)),
     otherOpenCount > 0 && `and ${formatCount(otherOpenCount, 'more task')}`,
@@ -54,7 +54,7 @@ function TaskCard({ occurrence, title, otherOpenCount }: TaskCardProps): ReactEl
         role="checkbox"
         aria-checked={occurrence.isDone}
         aria-label={title}
-        onPress={toggleDone}
+        onPress={toggleTaskDone}
         style={styles.checkbox}
       >
         <CheckCircle isChecked={occurrence.isDone} />

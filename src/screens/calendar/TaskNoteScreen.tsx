@@ -22,9 +22,9 @@ function TaskNoteForm({ occurrence, title }: { occurrence: TaskOccurrence; title
   const form = useForm({
     initialValues: { note },
     schema: taskNoteFormSchema,
-    async onSubmit({ changedFields, finish }) {
+    async onSubmit({ changedFields, completeSubmission }) {
       if (changedFields.note !== undefined) await setOccurrenceNote(database, task.id, date, changedFields.note);
-      finish();
+      completeSubmission();
     },
   });
 

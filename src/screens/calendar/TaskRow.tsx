@@ -58,7 +58,7 @@ function TaskSummary({ occurrence, title, details, isOverdue, isReminderDisabled
 
 export function TaskRow(props: TaskRowProps): ReactElement {
   const { occurrence, title, details, isOverdue, isReminderDisabled } = props;
-  const { toggleDone, showOptions, confirmAndDelete } = useOccurrenceActions(occurrence, title);
+  const { toggleTaskDone, showOptions, confirmAndDeleteTask } = useOccurrenceActions(occurrence, title);
   const label = joinDetails([
     title,
     details,
@@ -66,7 +66,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
     isReminderDisabled && REMINDER_DISABLED_LABEL,
   ]);
   return (
-    <SwipeToDeleteRow onDelete={confirmAndDelete}>
+    <SwipeToDeleteRow onDelete={confirmAndDeleteTask}>
       {(isSwiping) => (
         <View>
           <Touchable
@@ -74,8 +74,8 @@ export function TaskRow(props: TaskRowProps): ReactElement {
             aria-checked={occurrence.isDone}
             aria-label={label}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={() => confirmAndDelete()}
-            onPress={() => !isSwiping && toggleDone()}
+            onAccessibilityAction={() => confirmAndDeleteTask()}
+            onPress={() => !isSwiping && toggleTaskDone()}
             style={styles.checkbox}
           >
             <TaskSummary {...props} />

@@ -16,8 +16,8 @@ import { deleteOccurrence, deleteSeries, toggleOccurrenceDone } from '@/lib/repo
 import { requestDeletionScope } from './deletionQuestions';
 
 interface OccurrenceActions {
-  toggleDone: () => Promise<void>;
-  confirmAndDelete: () => Promise<void>;
+  toggleTaskDone: () => Promise<void>;
+  confirmAndDeleteTask: () => Promise<void>;
   showOptions: () => Promise<void>;
 }
 
@@ -26,12 +26,12 @@ export function useOccurrenceActions(occurrence: TaskOccurrence, title: string):
   const formatter = useFormatter();
   const { task, date } = occurrence;
 
-  const toggle = useAsyncAction(async () => {
+  const toggleAction = useAsyncAction(async () => {
     playSelectionHaptic();
     await toggleOccurrenceDone(database, task.id, date);
   });
 
-  const deletion = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     const scope = await requestDeletionScope(occurrence, title, formatter);
     if (scope === 'occurrence') await deleteOccurrence(database, task.id, date);
     if (scope === 'series') await deleteSeries(database, task.id);
@@ -49,8 +49,8 @@ export function useOccurrenceActions(occurrence: TaskOccurrence, title: string):
     });
     if (option === 'note') router.navigate(`/tasks/${task.id}/note?date=${date}`);
     if (option === 'edit') router.navigate(`/tasks/${task.id}/edit`);
-    if (option === 'delete') await deletion.run();
+    if (option === 'delete') await deleteAction.runAction();
   }
 
-  return { toggleDone: toggle.run, confirmAndDelete: deletion.run, showOptions };
+  return { toggleTaskDone: toggleAction.runAction, confirmAndDeleteTask: deleteAction.runAction, showOptions };
 }

@@ -25,7 +25,7 @@ export function useReminderAccess(): ReminderAccess {
   });
   const status = notificationsOn ? (permission ?? 'unknown') : 'switchedOff';
 
-  const activation = useAsyncAction(async () => {
+  const enableAction = useAsyncAction(async () => {
     if (status === 'blocked') {
       await notifications.openSystemSettings();
       return;
@@ -38,7 +38,7 @@ export function useReminderAccess(): ReminderAccess {
   return {
     status,
     isDisabled: status !== 'granted' && status !== 'unknown',
-    enableReminders: activation.run,
+    enableReminders: enableAction.runAction,
     refreshPermission,
   };
 }

@@ -41,10 +41,10 @@ function CompetitionForm({ competition }: { competition: Competition | null }): 
   const form = useForm({
     initialValues,
     schema: competitionFormSchema,
-    async onSubmit({ fields, changedFields, finish }) {
+    async onSubmit({ fields, changedFields, completeSubmission }) {
       if (competition) await updateRecord(database, 'competition', competition.id, changedFields);
       else await saveRecords(database, 'competition', [{ ...fields, id: randomUUID() }]);
-      finish();
+      completeSubmission();
     },
   });
 

@@ -26,7 +26,7 @@ import { useWithdrawal } from '@/screens/leaderboard/useWithdrawal';
 
 function EntrantAction({ competition, pumpkin }: { competition: Competition; pumpkin: Pumpkin }): ReactElement {
   const entry = findPublishedEntry(usePublishedEntries(), pumpkin);
-  const withdrawal = useWithdrawal();
+  const withdrawAction = useWithdrawal();
   const isUpcoming = competition.date > useToday();
 
   if (entry) {
@@ -38,8 +38,8 @@ function EntrantAction({ competition, pumpkin }: { competition: Competition; pum
           aria-label={`Withdraw ${pumpkin.label}`}
           variant="secondary"
           isCompact
-          isPending={withdrawal.isPending}
-          onPress={() => withdrawal.run(entry)}
+          isPending={withdrawAction.isPending}
+          onPress={() => withdrawAction.runAction(entry)}
         />
       </View>
     );

@@ -37,11 +37,11 @@ function ExpenseForm({ expense }: { expense: Expense | null }): ReactElement {
   const form = useForm({
     initialValues,
     schema: createExpenseFormSchema(moneyFormatter),
-    async onSubmit({ fields, changedFields, finish }) {
+    async onSubmit({ fields, changedFields, completeSubmission }) {
       if (expense) await updateRecord(database, 'expense', expense.id, changedFields);
       else await saveRecords(database, 'expense', [{ ...fields, id: randomUUID() }]);
       if (fields.seasonYear !== seasonYear) selectSeason(fields.seasonYear);
-      finish();
+      completeSubmission();
     },
   });
 

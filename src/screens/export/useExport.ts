@@ -52,11 +52,11 @@ export function useExport(): Export {
     return exportCsv(database, target, csvOptions);
   }
 
-  const sharingAction = useAsyncAction(async (target: ExportTarget) => {
+  const shareAction = useAsyncAction(async (target: ExportTarget) => {
     setLastTarget(target);
     const file = await buildFile(target);
     if (target !== 'backup' || (await confirmOversizedBackup(file))) await sharing.shareContent(file);
   }, EXPORT_FAILURE_MESSAGE);
 
-  return { shareExport: sharingAction.run, pendingTarget: sharingAction.isPending ? lastTarget : null };
+  return { shareExport: shareAction.runAction, pendingTarget: shareAction.isPending ? lastTarget : null };
 }

@@ -60,7 +60,7 @@ function BackupReview({ backup, plan, actions }: BackupProps & { plan: BackupPla
   const importCount = countBackupWrites(plan.entityPlans, replacesConflicts);
   const conflictCount = countOutcome(plan.entityPlans, 'conflicting');
 
-  const importing = useAsyncAction(async () => {
+  const importAction = useAsyncAction(async () => {
     const writeCount = await importBackup(database, backup, { replacesConflicts });
     if (appliesSettings && backup.settings) updateSettings(backup.settings);
     actions.finishImport({
@@ -72,8 +72,8 @@ function BackupReview({ backup, plan, actions }: BackupProps & { plan: BackupPla
   const importButton = (
     <Button
       label={importCount > 0 ? `Import ${formatCount(importCount, 'record')}` : 'Import settings'}
-      isPending={importing.isPending}
-      onPress={importing.run}
+      isPending={importAction.isPending}
+      onPress={importAction.runAction}
     />
   );
 

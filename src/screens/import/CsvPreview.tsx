@@ -38,7 +38,7 @@ function Confirmation({ csvImport, replacesConflicts, actions }: ConfirmationPro
   const { plans, hasOpenQuestions, saveImport } = csvImport;
   const importCount = countCsvWrites(plans, replacesConflicts);
   const unsettledPlan = plans.find((plan) => !isSeriesSettled(plan));
-  const importing = useAsyncAction(async () => {
+  const importAction = useAsyncAction(async () => {
     const summary = formatCount(await saveImport(replacesConflicts), 'measurement');
     actions.finishImport({ summary, seasonYear: plans.at(-1)?.series.seasonYear });
   });
@@ -50,8 +50,8 @@ function Confirmation({ csvImport, replacesConflicts, actions }: ConfirmationPro
       <Button
         label={`Import ${formatCount(importCount, 'measurement')}`}
         disabled={unsettledPlan !== undefined}
-        isPending={importing.isPending}
-        onPress={importing.run}
+        isPending={importAction.isPending}
+        onPress={importAction.runAction}
       />
     </>
   );

@@ -39,7 +39,7 @@ export function useImportFile(): { file: ChosenFile | null; actions: ImportActio
   const { filePicker } = useServices();
   const [file, setFile] = useState<ChosenFile | null>(null);
 
-  const picking = useAsyncAction(async () => {
+  const pickAction = useAsyncAction(async () => {
     const pick = await filePicker.pickTextFile(MAX_BACKUP_BYTE_COUNT);
     if (pick.status === 'cancelled') return;
     const content = pick.status === 'tooLarge' ? { problem: TOO_LARGE_MESSAGE } : readImportContent(pick.text);
@@ -53,5 +53,5 @@ export function useImportFile(): { file: ChosenFile | null; actions: ImportActio
     setFile(file && { ...file, result });
   }
 
-  return { file, actions: { pickFile: picking.run, isPicking: picking.isPending, finishImport } };
+  return { file, actions: { pickFile: pickAction.runAction, isPicking: pickAction.isPending, finishImport } };
 }

@@ -46,12 +46,12 @@ function EntryForm({ entry, isNew = false }: EntryFormProps): ReactElement {
   const form = useForm<z.input<typeof entryFormSchema>, z.output<typeof entryFormSchema>>({
     initialValues: storedValues,
     schema: entryFormSchema,
-    async onSubmit({ fields, changedFields, finish }) {
+    async onSubmit({ fields, changedFields, completeSubmission }) {
       const draft = { ...storedValues, ...(isNew ? fields : changedFields) };
       // A link to a plant that sync has deleted would make the next cascade delete the entry's photos.
       const plant = draft.plantId === null ? null : await getRecord(database, 'plant', draft.plantId);
       await saveJournalEntry(database, photoStorage, { ...draft, plantId: plant?.id ?? null });
-      finish();
+      completeSubmission();
     },
   });
   const { plantId, text, attachments } = form.values;

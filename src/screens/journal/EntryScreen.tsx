@@ -55,7 +55,7 @@ function EntryDetail({ entry }: { entry: WithPhotos<JournalEntry> }): ReactEleme
   return (
     <Screen>
       <ScreenHeader title="Journal" subtitle={entry.plantId === null ? 'Whole patch' : plant?.name} exitButton="back">
-        <IconButton icon={Trash2} label="Delete entry" onPress={deleteAction.run} />
+        <IconButton icon={Trash2} label="Delete entry" onPress={deleteAction.runAction} />
         <IconButton icon={Pencil} label="Edit entry" onPress={() => router.navigate(`/journal/${entry.id}/edit`)} />
       </ScreenHeader>
       <ScrollBody contentStyle={styles.content}>

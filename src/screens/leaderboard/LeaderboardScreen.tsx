@@ -23,7 +23,7 @@ function SeasonLeaderboard({ season }: { season: number }): ReactElement {
   const requireAccount = useRequireAccount();
   const [event, setEvent] = useState<string>();
   const leaderboard = useLeaderboard({ season, event });
-  const refresh = useAsyncAction(async () => (await requireAccount()) && leaderboard.refresh());
+  const refreshAction = useAsyncAction(async () => (await requireAccount()) && leaderboard.refetchPages());
 
   const { firstPage, entries, error, nextPageState } = leaderboard;
   const showsEvent = event === undefined;
@@ -33,18 +33,18 @@ function SeasonLeaderboard({ season }: { season: number }): ReactElement {
       <ListBody
         data={entries}
         renderItem={({ item }) => <EntryRow entry={item} showsEvent={showsEvent} />}
-        refreshing={refresh.isPending}
-        onRefresh={() => refresh.run()}
+        refreshing={refreshAction.isPending}
+        onRefresh={() => refreshAction.runAction()}
         onEndReached={nextPageState === 'available' ? leaderboard.loadNextPage : undefined}
         ListHeaderComponent={
           <View style={styles.header}>
             {firstPage && <RankHero page={firstPage} />}
             {!firstPage && !error && <View style={styles.heroSkeleton} />}
             <EventFilter season={season} event={event} onChange={setEvent} />
-            <CacheNotice leaderboard={leaderboard} onRetry={refresh.run} />
+            <CacheNotice leaderboard={leaderboard} onRetry={refreshAction.runAction} />
           </View>
         }
-        ListEmptyComponent={<EmptyLeaderboard leaderboard={leaderboard} onRetry={refresh.run} />}
+        ListEmptyComponent={<EmptyLeaderboard leaderboard={leaderboard} onRetry={refreshAction.runAction} />}
         ListFooterComponent={<NextPageFooter {...leaderboard} />}
       />
       {unloadedOwnEntry && (

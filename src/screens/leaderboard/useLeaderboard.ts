@@ -18,7 +18,7 @@ export interface Leaderboard {
   error: Error | null;
   nextPageState: 'none' | 'available' | 'loading' | 'failed';
   loadNextPage: () => void;
-  refresh: () => Promise<unknown>;
+  refetchPages: () => Promise<unknown>;
 }
 
 export function useLeaderboard(filter: LeaderboardFilter): Leaderboard {
@@ -53,6 +53,6 @@ export function useLeaderboard(filter: LeaderboardFilter): Leaderboard {
     error: query.isFetchNextPageError ? null : query.error,
     nextPageState: getNextPageState(),
     loadNextPage: () => void query.fetchNextPage(),
-    refresh: () => query.refetch(),
+    refetchPages: () => query.refetch(),
   };
 }

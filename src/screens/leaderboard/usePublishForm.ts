@@ -37,7 +37,7 @@ export function usePublishForm(
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   /** The grower can close the form during either request. */
-  async function syncAndPublish({ fields, finish }: SubmittedForm<PublishFields>): Promise<void> {
+  async function syncAndPublishEntry({ fields, completeSubmission }: SubmittedForm<PublishFields>): Promise<void> {
     // The server publishes only what matches its own copy of the pumpkin.
     await syncRecords();
     if (!navigation.isFocused()) return;
@@ -48,7 +48,7 @@ export function usePublishForm(
     if (!navigation.isFocused()) return;
 
     selectSeason(seasonYear);
-    finish(() => router.replace('/leaderboard'));
+    completeSubmission(() => router.replace('/leaderboard'));
   }
 
   const form = useForm({
@@ -58,7 +58,7 @@ export function usePublishForm(
       setFailureMessage(null);
       if (!(await requireAccount())) return;
       try {
-        await syncAndPublish(submittedForm);
+        await syncAndPublishEntry(submittedForm);
       } catch (error) {
         // If only the response was lost, the entry is public.
         resetLeaderboardQueries(queryClient);

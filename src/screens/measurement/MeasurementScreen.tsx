@@ -53,7 +53,7 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
         footer={
           <>
             {errorSummary !== undefined && <Notice tone="error" message={errorSummary} />}
-            <Button label="Save measurement" onPress={saveAction.run} />
+            <Button label="Save measurement" onPress={saveAction.runAction} />
           </>
         }
       >
@@ -75,7 +75,7 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
           />
         </View>
         {edited && (
-          <TextButton label="Delete measurement" color="destructive" onPress={() => deleteAction.run(edited)} />
+          <TextButton label="Delete measurement" color="destructive" onPress={() => deleteAction.runAction(edited)} />
         )}
       </ScrollBody>
     </Screen>

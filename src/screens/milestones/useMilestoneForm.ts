@@ -65,13 +65,13 @@ export function useMilestoneForm({ plant, pumpkins, events }: Timeline, params: 
   const form: Form<MilestoneFormValues> = useForm({
     initialValues,
     schema: milestoneFormSchema,
-    async onSubmit({ fields, changedFields, finish }) {
+    async onSubmit({ fields, changedFields, completeSubmission }) {
       const values = event ? { ...initialValues, ...changedFields } : fields;
       // A link to a pumpkin that sync has deleted would make the next cascade delete the milestone and its photos.
       const pumpkin = values.pumpkinId === null ? null : await getRecord(database, 'pumpkin', values.pumpkinId);
       const draft = { ...values, id: storedId ?? randomUUID(), plantId: plant.id, pumpkinId: pumpkin?.id ?? null };
       await saveMilestone(database, photoStorage, draft, linkedDate);
-      finish();
+      completeSubmission();
     },
   });
 

@@ -25,7 +25,7 @@ export function EstimateForm({ views, lengthText, onChangeLengthText, onSubmit }
   const parsedLength = createReferenceLengthSchema(formatter).safeParse(lengthText);
   const lengthError = isSubmitted ? parsedLength.error?.issues[0]?.message : undefined;
 
-  function submitForm(): void {
+  function submitLength(): void {
     setIsSubmitted(true);
     if (parsedLength.success) onSubmit(parsedLength.data);
   }
@@ -35,7 +35,7 @@ export function EstimateForm({ views, lengthText, onChangeLengthText, onSubmit }
       footer={
         <>
           {lengthError !== undefined && <Notice tone="error" message="Check the stick’s length." />}
-          <Button label="Estimate weight" isPending={views.isPicking} onPress={submitForm} />
+          <Button label="Estimate weight" isPending={views.isPicking} onPress={submitLength} />
         </>
       }
     >

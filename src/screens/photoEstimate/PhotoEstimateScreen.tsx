@@ -58,7 +58,7 @@ function PhotoEstimateFlow(history: PumpkinHistory): ReactElement {
           lengthText={lengthText}
           onChangeLengthText={setLengthText}
           onSubmit={(referenceLengthIn) =>
-            request.send({ sideView, endView, referenceLengthIn, ssToStRatio, formulaId })
+            request.sendRequest({ sideView, endView, referenceLengthIn, ssToStRatio, formulaId })
           }
         />
       ) : (

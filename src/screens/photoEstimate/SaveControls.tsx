@@ -47,7 +47,7 @@ export function SaveControls({ dateField, saveAction, minDate }: SaveControlsPro
           label="Save"
           aria-label="Save measurement"
           disabled={dateField.error !== undefined}
-          onPress={saveAction.run}
+          onPress={saveAction.runAction}
           style={styles.saveButton}
         />
       </View>

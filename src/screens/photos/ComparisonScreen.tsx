@@ -71,19 +71,19 @@ function Comparison({ collection }: { collection: PhotoCollection }): ReactEleme
   const [isStacked, setIsStacked] = useState(false);
   const [earlier, later] = selectComparedPhotos(collection.photos, chosenIds);
 
-  async function chooseCounterpart(keptPhoto: Photo): Promise<void> {
+  async function chooseOtherPhoto(keptPhoto: Photo): Promise<void> {
     const candidates = collection.photos.filter(({ id }) => id !== keptPhoto.id);
     const chosenId = await showSheet<string>({
       title: 'Choose a photo',
-      renderContent: (close) => <PhotoStrip photos={candidates} onPress={close} />,
+      renderContent: (closeSheet) => <PhotoStrip photos={candidates} onPress={closeSheet} />,
     });
     if (chosenId !== undefined) setChosenIds([keptPhoto.id, chosenId]);
   }
 
   if (!earlier || !later) return <TooFewPhotos />;
   const panes = [
-    { label: 'Earlier photo', photo: earlier, onReplace: () => chooseCounterpart(later) },
-    { label: 'Later photo', photo: later, onReplace: () => chooseCounterpart(earlier) },
+    { label: 'Earlier photo', photo: earlier, onReplace: () => chooseOtherPhoto(later) },
+    { label: 'Later photo', photo: later, onReplace: () => chooseOtherPhoto(earlier) },
   ];
   return (
     <Screen>

@@ -49,7 +49,7 @@ function Gallery({ collection }: { collection: PhotoCollection }): ReactElement 
         {collection.photos.length > 1 && (
           <IconButton icon={Columns2} label="Compare photos" onPress={() => openComparison(collection.scope)} />
         )}
-        <IconButton icon={Plus} label="New photo" disabled={addAction.isPending} onPress={addAction.run} />
+        <IconButton icon={Plus} label="New photo" disabled={addAction.isPending} onPress={addAction.runAction} />
       </ScreenHeader>
       <ListBody
         data={photos}
@@ -74,7 +74,7 @@ function Gallery({ collection }: { collection: PhotoCollection }): ReactElement 
             title="No photos yet"
             message="Take one from the same spot every few days, and watch it swell."
           >
-            <Button label="Add photo" icon={Plus} isPending={addAction.isPending} onPress={addAction.run} />
+            <Button label="Add photo" icon={Plus} isPending={addAction.isPending} onPress={addAction.runAction} />
           </EmptyState>
         }
         contentContainerStyle={styles.content}

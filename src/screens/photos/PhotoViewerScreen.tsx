@@ -61,7 +61,9 @@ function TagButton({ photo, collection }: PhotoDetailsProps): ReactElement {
   function showTagEditor(): void {
     void showSheet({
       title: 'Tags',
-      renderContent: (close) => <TagEditor photo={photo} knownTags={listTags(collection.photos)} onSaved={close} />,
+      renderContent: (closeSheet) => (
+        <TagEditor photo={photo} knownTags={listTags(collection.photos)} onSaved={closeSheet} />
+      ),
     });
   }
 
@@ -131,7 +133,7 @@ function PhotoViewer({ collection }: { collection: PhotoCollection }): ReactElem
             onPress={() => openComparison(collection.scope, photo.id)}
           />
         )}
-        <IconButton icon={Trash2} label="Delete photo" onPress={() => deleteAction.run(photo.id)} />
+        <IconButton icon={Trash2} label="Delete photo" onPress={() => deleteAction.runAction(photo.id)} />
       </ScreenHeader>
       <PhotoPager photos={photos} index={index} onChangeIndex={setIndex} />
       <View style={[styles.footer, { paddingBottom }]}>

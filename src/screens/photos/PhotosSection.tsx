@@ -29,7 +29,7 @@ export function PhotosSection({ plantId, pumpkinId }: PhotosSectionProps): React
     <Section title="Photos" action={photos.length > 0 ? seeAllAction : undefined}>
       <PhotoStrip
         photos={photos}
-        leading={<AddPhotoTile size={STRIP_TILE_SIZE} isPending={addAction.isPending} onPress={addAction.run} />}
+        leading={<AddPhotoTile size={STRIP_TILE_SIZE} isPending={addAction.isPending} onPress={addAction.runAction} />}
         onPress={(photoId) => openPhotoViewer(scope, photoId)}
       />
       {isError && <Notice tone="error" message="The photos did not load. Nothing was lost." />}

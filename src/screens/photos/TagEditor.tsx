@@ -66,9 +66,9 @@ export function TagEditor({ photo, knownTags, onSaved }: TagEditorProps): ReactE
         value={typedText}
         error={error}
         onChange={setTypedText}
-        onSubmitEditing={() => saveAction.run()}
+        onSubmitEditing={() => saveAction.runAction()}
       />
-      <Button label="Save tags" isPending={saveAction.isPending} onPress={saveAction.run} />
+      <Button label="Save tags" isPending={saveAction.isPending} onPress={saveAction.runAction} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function useAddPhotos(owner: PhotoOwner): AsyncAction<[]> {
   const { photoStorage } = useServices();
   const { pickPhotos, isPicking } = usePhotoPicker();
 
-  const { run } = useAsyncAction(async () => {
+  const { runAction } = useAsyncAction(async () => {
     const photos = await pickPhotos({ maxCount: MAX_ATTACHED_PHOTO_COUNT, context: owner });
     if (photos.length === 0) return;
     const attachments = photos.map((picked) => ({ id: randomUUID(), picked }));
@@ -26,5 +26,5 @@ export function useAddPhotos(owner: PhotoOwner): AsyncAction<[]> {
     playSuccessHaptic();
   }, PHOTO_SAVE_FAILURE_MESSAGE);
 
-  return { run, isPending: isPicking };
+  return { runAction, isPending: isPicking };
 }

@@ -26,10 +26,10 @@ export function AddPlantScreen(): ReactElement {
   const form = useForm({
     initialValues,
     schema: plantFormSchema,
-    async onSubmit({ fields, finish }) {
+    async onSubmit({ fields, completeSubmission }) {
       await createPlant(database, { ...fields, id: randomUUID() });
       if (fields.seasonYear !== seasonYear) selectSeason(fields.seasonYear);
-      finish();
+      completeSubmission();
     },
   });
 

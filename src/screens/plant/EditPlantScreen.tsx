@@ -31,12 +31,12 @@ function EditPlantForm({ plant }: { plant: Plant }): ReactElement {
   const form = useForm({
     initialValues,
     schema: plantFormSchema,
-    async onSubmit({ changedFields, finish }) {
+    async onSubmit({ changedFields, completeSubmission }) {
       await updateWithMilestones(database, plant.id, (transaction) =>
         updateRecord(transaction, 'plant', plant.id, changedFields),
       );
       if (changedFields.seasonYear !== undefined) selectSeason(changedFields.seasonYear);
-      finish(returnToGarden);
+      completeSubmission(returnToGarden);
     },
   });
 

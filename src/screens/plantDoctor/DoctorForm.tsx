@@ -54,7 +54,7 @@ export function DoctorForm({ plantId, form }: DoctorFormProps): ReactElement {
       footer={
         <>
           {form.errorSummary !== null && <Notice tone="error" message={form.errorSummary} />}
-          <Button label="Check my plant" icon={Stethoscope} onPress={form.submit} />
+          <Button label="Check my plant" icon={Stethoscope} onPress={form.submitForm} />
         </>
       }
     >

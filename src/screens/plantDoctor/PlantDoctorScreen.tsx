@@ -32,7 +32,7 @@ function PlantDoctorFlow({ plant }: { plant: Plant }): ReactElement {
             result={report.result}
             isSaving={saveAction.isPending}
             isSaved={isSaved}
-            onSave={() => saveAction.run(report)}
+            onSave={() => saveAction.runAction(report)}
             onDone={form.leaveScreen}
           />
         )

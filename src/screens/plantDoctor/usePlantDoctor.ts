@@ -59,14 +59,14 @@ export function usePlantDoctor(plantId: string): PlantDoctor {
 
   const request = useAiRequest(diagnosePlant, (result, input) => {
     setReport({ result, input });
-    void saveAction.run({ result, input });
+    void saveAction.runAction({ result, input });
   });
 
   const form = useForm<DiagnosisInput, DiagnosisInput>({
     initialValues: { attachments: [], text: '' },
     schema: doctorFormSchema,
     isSaved,
-    onSubmit: ({ fields }) => request.send(fields),
+    onSubmit: ({ fields }) => request.sendRequest(fields),
   });
 
   return { form, request, report, saveAction, isSaved };

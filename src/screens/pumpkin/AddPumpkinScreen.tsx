@@ -28,12 +28,12 @@ function AddPumpkinForm({ plant }: { plant: Plant }): ReactElement {
   const form = useForm({
     initialValues: INITIAL_VALUES,
     schema: createPumpkinFormSchema(useFormatter(), null),
-    async onSubmit({ fields, finish }) {
+    async onSubmit({ fields, completeSubmission }) {
       const id = randomUUID();
       await saveRecords(database, 'pumpkin', [
         { ...fields, id, plantId: plant.id, actualWeightLb: null, weighOffDate: null, resultType: null },
       ]);
-      finish(() => router.replace(`/pumpkins/${id}`));
+      completeSubmission(() => router.replace(`/pumpkins/${id}`));
     },
   });
 

@@ -35,12 +35,12 @@ function EditPumpkinForm({ pumpkin, plant, measurements }: PumpkinHistory): Reac
       status: pumpkin.status,
     },
     schema: createPumpkinFormSchema(formatter, measurements[0]?.date ?? pumpkin.weighOffDate),
-    async onSubmit({ changedFields, finish }) {
+    async onSubmit({ changedFields, completeSubmission }) {
       if (!(await confirmChanges(pumpkin, changedFields))) return;
       await updateWithMilestones(database, plant.id, (transaction) =>
         updateRecord(transaction, 'pumpkin', pumpkin.id, changedFields),
       );
-      finish();
+      completeSubmission();
     },
   });
 

@@ -23,10 +23,10 @@ export function SeedForm({ seed, isNew = false }: SeedFormProps): ReactElement {
   const form = useForm({
     initialValues: { ...seed, quantity: String(seed.quantity), year: String(seed.year ?? '') },
     schema: seedFormSchema,
-    async onSubmit({ fields, changedFields, finish }) {
+    async onSubmit({ fields, changedFields, completeSubmission }) {
       if (isNew) await saveRecords(database, 'seed', [{ ...fields, id: seed.id }]);
       else await updateRecord(database, 'seed', seed.id, changedFields);
-      finish();
+      completeSubmission();
     },
   });
 

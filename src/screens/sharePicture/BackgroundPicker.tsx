@@ -49,7 +49,7 @@ export function BackgroundPicker({ photos, selectedPhoto, onSelect, addAction }:
       renderItem={({ item }) => renderOption(item)}
       ListHeaderComponent={
         <>
-          <AddPhotoTile size={TILE_SIZE} isPending={addAction.isPending} onPress={addAction.run} />
+          <AddPhotoTile size={TILE_SIZE} isPending={addAction.isPending} onPress={addAction.runAction} />
           {renderOption(null)}
         </>
       }

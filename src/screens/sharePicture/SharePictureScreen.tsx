@@ -79,7 +79,7 @@ function PictureEditor({ pumpkin, text, photos }: PictureEditorProps): ReactElem
           icon={Share}
           disabled={photo !== null && !selection.hasLoaded}
           isPending={shareAction.isPending}
-          onPress={shareAction.run}
+          onPress={shareAction.runAction}
         />
       }
     >

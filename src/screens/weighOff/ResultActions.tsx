@@ -23,7 +23,7 @@ interface ResultProps {
 
 export function ResultRows({ pumpkin, plant, entry }: ResultProps & { plant: Plant }): ReactElement {
   const { data: harvestedSeed } = useHarvestedSeed(pumpkin, plant);
-  const withdrawal = useWithdrawal();
+  const withdrawAction = useWithdrawal();
   return (
     <List>
       <Row
@@ -41,8 +41,8 @@ export function ResultRows({ pumpkin, plant, entry }: ResultProps & { plant: Pla
         <Row
           leading={<Icon icon={Undo2} color="accentText" />}
           title="Withdraw from leaderboard"
-          aria-busy={withdrawal.isPending}
-          onPress={() => withdrawal.run(entry)}
+          aria-busy={withdrawAction.isPending}
+          onPress={() => withdrawAction.runAction(entry)}
         />
       )}
     </List>

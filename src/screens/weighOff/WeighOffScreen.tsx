@@ -46,15 +46,15 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
       resultType: getResultType(pumpkin),
     },
     schema: createWeighOffFormSchema(formatter, measurements.at(-1)?.date),
-    async onSubmit({ fields: { weighOffDate, resultType }, changedFields, finish }) {
+    async onSubmit({ fields: { weighOffDate, resultType }, changedFields, completeSubmission }) {
       // The date and the result type open with defaults, so they are stored even when untouched.
       const changes: Partial<Pumpkin> = { ...changedFields, weighOffDate, resultType, status: 'weighed' };
       if (!(await confirmChanges(pumpkin, changes))) return;
       await updateWithMilestones(database, pumpkin.plantId, (transaction) =>
         updateRecord(transaction, 'pumpkin', pumpkin.id, changes),
       );
-      if (competitionDate === undefined) finish(() => router.dismissTo(`/pumpkins/${pumpkin.id}/result`));
-      else finish();
+      if (competitionDate === undefined) completeSubmission(() => router.dismissTo(`/pumpkins/${pumpkin.id}/result`));
+      else completeSubmission();
     },
   });
 
