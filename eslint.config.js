@@ -23,7 +23,7 @@ const RESTRICTED_PATHS = [
 ];
 
 const SOURCE_PATTERNS = [
-  { group: ['@dev/*'], message: 'The dev entry passes stand-ins in; the app never imports them.' },
+  { group: ['@dev/*'], message: 'Only the dev entry imports from dev/, and it injects its services.' },
   { group: ['../*'], message: 'Import from another directory by its @/ path.' },
 ];
 

@@ -66,8 +66,14 @@ test('a saved measurement is still there after a restart', async ({ device, page
 });
 
 test("a day's measurement takes five touches from the Garden", async ({ device, page }) => {
-  const yesterday = buildMeasurement({ pumpkinId: pumpkin.id, date: '2026-08-10', ccIn: 148.5, ssIn: 99, stIn: 89 });
-  await device.launchApp('/', { records: { ...records, measurement: [yesterday] }, now });
+  const previousMeasurement = buildMeasurement({
+    pumpkinId: pumpkin.id,
+    date: '2026-08-10',
+    ccIn: 148.5,
+    ssIn: 99,
+    stIn: 89,
+  });
+  await device.launchApp('/', { records: { ...records, measurement: [previousMeasurement] }, now });
 
   await device.pressControl('Measure Vine A');
   await dragTape(device, 'Circumference', 6);

@@ -40,7 +40,7 @@ async function readStoredPhoto({ database, page }: Device) {
   }, photo.localUri);
 }
 
-async function dragLeft({ page }: Device) {
+async function dragPhotoLeft({ page }: Device) {
   await page.mouse.move(340, 400);
   await page.mouse.down();
   await page.mouse.move(40, 400, { steps: 10 });
@@ -80,7 +80,7 @@ test('a swipe shows the next photo', async ({ device }) => {
   await launchWithSampleJournal(device, viewerUrl);
   await device.getText('Day 48, Bertha').waitFor();
 
-  await dragLeft(device);
+  await dragPhotoLeft(device);
 
   await expect(device.getText('Day 41, Bertha')).toBeVisible();
 });
@@ -104,7 +104,7 @@ test('after a double tap, a drag pans the photo instead of paging', async ({ dev
   await page.getByRole('img', { name: 'Photo 1 of 6' }).dblclick();
   await expect.poll(() => getFirstImageBox(device)).toMatchObject({ x: -292.5, width: 975 });
 
-  await dragLeft(device);
+  await dragPhotoLeft(device);
 
   await expect.poll(async () => (await getFirstImageBox(device)).x).toBeLessThan(-500);
   await expect(device.getText('Day 48, Bertha')).toBeVisible();

@@ -22,7 +22,7 @@ export function buildSyncResponse(overrides: Partial<SyncResponse> = {}): SyncRe
 }
 
 /** The handler of a route that answers 401. */
-export function refuseToken(): never {
+export function rejectToken(): never {
   throw createResponseError(401, 'unauthorized', 'The token is missing, expired or revoked.');
 }
 

@@ -48,7 +48,7 @@ function buildMeasurements(pumpkinId: string, pollinationDate: LocalDate): Measu
     const day = FIRST_MEASURED_DAY + index;
     const measurement = builders.buildMeasurement({ pumpkinId, date: addDaysToDate(pollinationDate, day) });
     const ottIn = finalOttIn * (1 - Math.exp(-((day / 29) ** 1.25))) + getSeededFraction(measurement.id);
-    const getLengthIn = (share: number): number => Math.round(ottIn * share * 4) / 4;
+    const getLengthIn = (ottFraction: number): number => Math.round(ottIn * ottFraction * 4) / 4;
     return { ...measurement, ccIn: getLengthIn(0.44), ssIn: getLengthIn(0.295), stIn: getLengthIn(0.265) };
   });
 }

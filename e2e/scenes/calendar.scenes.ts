@@ -9,7 +9,7 @@ import { defineScene } from '../support/scene';
 
 const [series] = sampleTasks;
 
-const crowdedGarden = {
+const manyTaskGarden = {
   now: longNameGarden.now,
   records: {
     plant: [longNamePlant],
@@ -52,7 +52,7 @@ defineScene('calendar-weigh-off-day', (device) => device.launchApp('/calendar?da
 defineScene(
   'calendar-crowded-denied',
   async (device) => {
-    await device.launchApp('/calendar', crowdedGarden);
+    await device.launchApp('/calendar', manyTaskGarden);
     await blockNotifications(device);
   },
   { height: 1500 },

@@ -1,6 +1,6 @@
 import { buildCompetition, buildMeasurement, buildPumpkin } from '@dev/testing/builders';
 
-import { dragChart, veteranGarden } from '../support/charts';
+import { dragChart, multiSeasonGarden } from '../support/charts';
 import type { Device } from '../support/device';
 import { launchWithCachedPro } from '../support/pro';
 import { bertha, longNameGarden, longNamePumpkin, northPlot, sampleGarden, spare } from '../support/sampleGarden';
@@ -17,9 +17,9 @@ async function comparePumpkins(device: Device, names: string[]) {
 }
 
 /** Each measurement has the given OTT, in the proportions of a typical pumpkin. */
-function launchSparseChart(device: Device, pollinationDate: string | null, ottsByDate: Record<string, number>) {
+function launchSparseChart(device: Device, pollinationDate: string | null, ottInByDate: Record<string, number>) {
   const pumpkin = buildPumpkin({ plantId: northPlot.id, label: 'Peaches', pollinationDate });
-  const measurement = Object.entries(ottsByDate).map(([date, ottIn], index) =>
+  const measurement = Object.entries(ottInByDate).map(([date, ottIn], index) =>
     buildMeasurement({
       pumpkinId: pumpkin.id,
       date,
@@ -33,15 +33,15 @@ function launchSparseChart(device: Device, pollinationDate: string | null, ottsB
   return launchWithCachedPro(device, `/pumpkins/${pumpkin.id}/chart`, { now: sampleGarden.now, records });
 }
 
-defineScene('chart-forecast', (device) => launchWithCachedPro(device, chartUrl, veteranGarden), { height: 1150 });
+defineScene('chart-forecast', (device) => launchWithCachedPro(device, chartUrl, multiSeasonGarden), { height: 1150 });
 
 defineScene('chart-two-pumpkins', async (device) => {
-  await launchWithCachedPro(device, chartUrl, veteranGarden);
+  await launchWithCachedPro(device, chartUrl, multiSeasonGarden);
   await comparePumpkins(device, ['Moose, 2025']);
 });
 
 defineScene('chart-five-pumpkins', async (device) => {
-  await launchWithCachedPro(device, chartUrl, veteranGarden);
+  await launchWithCachedPro(device, chartUrl, multiSeasonGarden);
   await comparePumpkins(device, ['Gus, 2024', 'Tiny', 'Moose, 2025', 'Big Earl, 2023']);
   await dragChart(device, 0.25);
 });
@@ -60,7 +60,7 @@ defineScene('chart-daily-gain', async (device) => {
 });
 
 defineScene('chart-compare-sheet', async (device) => {
-  await launchWithCachedPro(device, chartUrl, veteranGarden);
+  await launchWithCachedPro(device, chartUrl, multiSeasonGarden);
   await device.pressControl('Find another');
 });
 
@@ -69,8 +69,8 @@ defineScene('chart-no-pollination-date', (device) =>
 );
 
 defineScene('chart-young-shrinking', async (device) => {
-  const ottsByDate = { '2026-08-02': 150, '2026-08-05': 170, '2026-08-07': 180, '2026-08-10': 200, '2026-08-11': 197 };
-  await launchSparseChart(device, '2026-07-16', ottsByDate);
+  const ottInByDate = { '2026-08-02': 150, '2026-08-05': 170, '2026-08-07': 180, '2026-08-10': 200, '2026-08-11': 197 };
+  await launchSparseChart(device, '2026-07-16', ottInByDate);
   await device.pressControl('Daily gain', 'radio');
 });
 

@@ -34,7 +34,10 @@ defineScene('journal-entry', async (device) => {
 defineScene('journal-form', async (device) => {
   await device.launchApp(`/journal/new?plantId=${northPlot.id}`, sampleGarden);
   await device.enterText('Entry', 'Gave the main vine more slack.');
-  await addGalleryPhotos(device, [await drawPatchPhoto(device), await drawPatchPhoto(device, { pumpkinSize: 0 })]);
+  await addGalleryPhotos(device, [
+    await drawPatchPhoto(device),
+    await drawPatchPhoto(device, { pumpkinWidthFraction: 0 }),
+  ]);
   await device.page.getByRole('button', { name: 'Remove photo 2' }).waitFor();
 });
 

@@ -5,7 +5,7 @@ import { longNameGarden, longNamePumpkin, sampleGarden } from '../support/sample
 import { defineScene } from '../support/scene';
 
 const HEADER = 'Pumpkin,Date,CC (in),SS (in),ST (in)';
-const OPEN_FILE = 'Name;Date;Circ;Side to side;EE\nBertha;5/8/2026;221;144;138,6\nBertha;7/8/2026;228;148;141';
+const AMBIGUOUS_FILE = 'Name;Date;Circ;Side to side;EE\nBertha;5/8/2026;221;144;138,6\nBertha;7/8/2026;228;148;141';
 const UNNAMED_FILE = 'Date,CC (in),SS,ST\n2026-08-05,150,100,90';
 const MIXED_FILE = [
   HEADER,
@@ -30,7 +30,7 @@ defineScene('import-intro', (device) => device.launchApp('/import'));
 
 defineScene('import-unusable', (device) => openFile(device, 'Date,OTT\n2026-08-05,340'));
 
-defineScene('import-questions', (device) => openFile(device, OPEN_FILE));
+defineScene('import-questions', (device) => openFile(device, AMBIGUOUS_FILE));
 
 defineScene('import-answered', (device) => openFile(device, 'Name;Date;CC;SS;ST\nBertha;5.8.2026;381;254;228,6'));
 

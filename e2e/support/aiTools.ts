@@ -27,7 +27,7 @@ export async function addLeafPhoto(device: Device, scene: Parameters<typeof draw
 }
 
 async function drawYardstickPhoto(device: Device) {
-  const patchPhoto = await drawPatchPhoto(device, { width: 1200, height: 900, pumpkinSize: 0.36 });
+  const patchPhoto = await drawPatchPhoto(device, { width: 1200, height: 900, pumpkinWidthFraction: 0.36 });
   const dataUri = await device.page.evaluate(async (base64) => {
     const image = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
     await image.decode();

@@ -26,7 +26,7 @@ const pastSeasons = ['Gus', 'Big Earl', 'Marmalade', 'Dumpling', 'Otis'].map((la
 });
 
 /** The sample garden with five earlier seasons, and with Bertha entered in a weigh-off, as launch options. */
-export const veteranGarden = {
+export const multiSeasonGarden = {
   now: sampleGarden.now,
   records: {
     plant: [...sampleGarden.records.plant, ...pastSeasons.map(({ plant }) => plant)],

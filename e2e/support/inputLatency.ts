@@ -35,7 +35,7 @@ function observeNextInput(text: string) {
   globalThis.inputLatencyMs = waitForText();
 }
 
-/** Resolves once the DOM has not changed for a while, so that one step's deferred rendering is not billed to the next. */
+/** Resolves once the DOM has not changed for a while, so that one step's deferred rendering is not timed in the next. */
 export function waitForStableDom(page: Page) {
   return page.evaluate(async () => {
     const STABLE_DURATION_MS = 200;

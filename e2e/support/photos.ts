@@ -1,15 +1,15 @@
 import type { Device } from './device';
 
-export interface PatchPicture {
+export interface PatchPhotoOptions {
   width?: number;
   height?: number;
-  /** The pumpkin's share of the picture's width. 0 leaves only foliage. */
-  pumpkinSize?: number;
+  /** The pumpkin's width as a fraction of `width`. 0 leaves only foliage. */
+  pumpkinWidthFraction?: number;
 }
 
 /** Draws a pumpkin patch in the browser, and returns it as a JPEG. */
-export async function drawPatchPhoto({ page }: Device, picture: PatchPicture = {}) {
-  const dataUri = await page.evaluate(({ width = 900, height = 1200, pumpkinSize = 0.6 }) => {
+export async function drawPatchPhoto({ page }: Device, options: PatchPhotoOptions = {}) {
+  const dataUri = await page.evaluate(({ width = 900, height = 1200, pumpkinWidthFraction = 0.6 }) => {
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d');
 
@@ -27,13 +27,13 @@ export async function drawPatchPhoto({ page }: Device, picture: PatchPicture = {
     context.fillStyle = '#2c3a1c';
     context.fillRect(0, height * 0.3, width, height);
     for (let leafIndex = 0; leafIndex < 400; leafIndex += 1) {
-      const nearness = (leafIndex / 400) ** 2;
-      const radius = width * (0.02 + 0.09 * nearness);
-      const x = ((leafIndex * 0.618 + pumpkinSize) % 1) * width;
+      const foregroundFraction = (leafIndex / 400) ** 2;
+      const radius = width * (0.02 + 0.09 * foregroundFraction);
+      const x = ((leafIndex * 0.618 + pumpkinWidthFraction) % 1) * width;
       const hue = 88 + ((leafIndex * 37) % 34);
       fillEllipse(
         x,
-        height * (0.3 + 0.7 * nearness),
+        height * (0.3 + 0.7 * foregroundFraction),
         radius,
         radius * 0.6,
         `hsl(${hue} 42% 50%)`,
@@ -41,14 +41,14 @@ export async function drawPatchPhoto({ page }: Device, picture: PatchPicture = {
       );
     }
 
-    const radius = (width * pumpkinSize) / 2;
-    const centreY = height * 0.74 - radius * 0.7;
+    const radius = (width * pumpkinWidthFraction) / 2;
+    const centerY = height * 0.74 - radius * 0.7;
     fillEllipse(width / 2, height * 0.72, radius * 1.25, radius * 0.3, '#8b7048', '#dcc594');
     for (const offset of [-0.6, 0.6, -0.42, 0.42, -0.22, 0.22, 0]) {
       const radiusY = radius * (0.72 - 0.35 * offset ** 2);
       fillEllipse(
         width / 2 + offset * radius,
-        centreY,
+        centerY,
         radius * (0.24 + 0.27 * Math.abs(offset)),
         radiusY,
         '#ffc07a',
@@ -56,7 +56,7 @@ export async function drawPatchPhoto({ page }: Device, picture: PatchPicture = {
       );
     }
     return canvas.toDataURL('image/jpeg');
-  }, picture);
+  }, options);
   return Buffer.from(dataUri.split(',')[1], 'base64');
 }
 

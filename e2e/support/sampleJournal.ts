@@ -5,14 +5,14 @@ import type { Device } from './device';
 import { drawPatchPhoto } from './photos';
 import { barnSide, bertha, northPlot, sampleGarden } from './sampleGarden';
 
-function buildSamplePhoto(date: string, pumpkinSize: number, overrides: Partial<Photo> = {}) {
+function buildSamplePhoto(date: string, pumpkinWidthFraction: number, overrides: Partial<Photo> = {}) {
   const photo = buildPhoto({
     plantId: northPlot.id,
     pumpkinId: bertha.id,
     takenAt: `${date}T07:40:00`,
     tags: ['Fruit'],
   });
-  return { ...photo, localUri: photo.id, pumpkinSize, ...overrides };
+  return { ...photo, localUri: photo.id, pumpkinWidthFraction, ...overrides };
 }
 
 export const newestPhoto = buildSamplePhoto('2026-08-11', 0.8);
@@ -60,8 +60,8 @@ const records = {
 /** Starts the app with the sample garden, a journal, milestones and the files of their photos. */
 export async function launchWithSampleJournal(device: Device, url: string) {
   await device.launchApp('/', { ...sampleGarden, records });
-  for (const { id, pumpkinSize } of photos.filter(({ localUri }) => localUri !== null)) {
-    const image = await drawPatchPhoto(device, { pumpkinSize });
+  for (const { id, pumpkinWidthFraction } of photos.filter(({ localUri }) => localUri !== null)) {
+    const image = await drawPatchPhoto(device, { pumpkinWidthFraction });
     const sourceUri = `data:image/jpeg;base64,${image.toString('base64')}`;
     await device.page.evaluate((args) => globalThis.overtopServices.photoStorage.storeFile(...args), [id, sourceUri]);
   }

@@ -4,7 +4,7 @@ import { buildCareTask, buildCompetition, TODAY } from '@dev/testing/builders';
 import type { Device } from './device';
 import { barnSide, northPlot, sampleGarden } from './sampleGarden';
 
-const feeding = buildCareTask({
+const fertilizeSeries = buildCareTask({
   type: 'fertilize',
   plantId: barnSide.id,
   dueAt: '2026-08-02T07:00',
@@ -14,11 +14,11 @@ const feeding = buildCareTask({
 });
 
 export const sampleTasks = [
-  feeding,
+  fertilizeSeries,
   buildCareTask({
-    ...feeding,
-    id: getOccurrenceId(feeding.id, TODAY),
-    seriesId: feeding.id,
+    ...fertilizeSeries,
+    id: getOccurrenceId(fertilizeSeries.id, TODAY),
+    seriesId: fertilizeSeries.id,
     dueAt: `${TODAY}T07:00`,
     repeat: 'none',
     repeatN: null,

@@ -36,5 +36,5 @@ export function useAsyncAction<Params extends unknown[]>(
     }
   }
 
-  return { runAction: runAction, isPending };
+  return { runAction, isPending };
 }

@@ -62,5 +62,5 @@ export function useAiRequest<Input, Result>(
     endRequest({ status: 'idle' });
   }
 
-  return { state, sendRequest: sendRequest, resetRequest: resetRequest };
+  return { state, sendRequest, resetRequest };
 }

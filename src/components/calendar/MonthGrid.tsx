@@ -23,7 +23,7 @@ interface MonthGridProps extends DayCellOptions {
   /** Any date in the month to show. */
   monthDate: LocalDate;
   onChangeMonth: (monthDate: LocalDate) => void;
-  /** Reserves six weeks, so that the arrows of a sheet stay under the thumb from month to month. */
+  /** Reserves six weeks, so that the month buttons of a sheet keep their position from month to month. */
   hasFixedHeight?: boolean;
 }
 
@@ -46,7 +46,7 @@ export function MonthGrid({
     addDaysToDate(REFERENCE_SUNDAY, firstDay + index),
   );
   // On a narrow phone the grid extends into the page margins, so that each day keeps the minimum target size.
-  const spareWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - daysInWeek * MIN_TARGET_SIZE;
+  const remainingWidth = useWindowDimensions().width - 2 * PAGE_MARGIN - daysInWeek * MIN_TARGET_SIZE;
 
   return (
     <View>
@@ -66,7 +66,7 @@ export function MonthGrid({
           onPress={() => onChangeMonth(addMonthsToDate(monthDate, 1))}
         />
       </View>
-      <View style={{ marginHorizontal: Math.min(-2, spareWidth / 2) }}>
+      <View style={{ marginHorizontal: Math.min(-2, remainingWidth / 2) }}>
         <View aria-hidden style={styles.weekdays}>
           {weekdayDates.map((date) => (
             <Text

@@ -11,7 +11,7 @@ import { listSeries } from './chartData';
 import { convertToPoint, type ChartLayerProps, type ChartScale } from './chartScale';
 import { LABEL_HEIGHT, layOutLabels } from './labelLayout';
 
-/** A generous average for the label font. */
+/** An upper estimate of the label font's average advance width. */
 const CHARACTER_WIDTH = 6.5;
 const LABEL_WIDTH_MARGIN = 14;
 const SAMPLE_COUNT = 80;
@@ -50,7 +50,7 @@ export function SeriesLabels({ data, scale }: ChartLayerProps): ReactElement {
       {layOutLabels(labels, linePoints, scale.plotWidth).map(({ name, color, anchor, frame }, index) => (
         <View key={index} style={[styles.frame, frame, frame.left < anchor.x && styles.leftOfAnchor]}>
           <View style={styles.label}>
-            <View style={[styles.backing, { backgroundColor: colors.page }]} />
+            <View style={[styles.background, { backgroundColor: colors.page }]} />
             <Text variant="tab" isEmphasized numberOfLines={1} allowFontScaling={false} style={{ color }}>
               {name}
             </Text>
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', height: LABEL_HEIGHT, alignItems: 'flex-start', justifyContent: 'center' },
   leftOfAnchor: { alignItems: 'flex-end' },
   label: { paddingHorizontal: 4 },
-  backing: { position: 'absolute', inset: 0, borderRadius: 8, opacity: 0.7 },
+  background: { position: 'absolute', inset: 0, borderRadius: 8, opacity: 0.7 },
 });

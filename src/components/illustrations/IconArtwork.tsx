@@ -7,7 +7,7 @@ import { createStylesHook } from '@/theme/useTheme';
 
 import { PumpkinArtwork } from './PumpkinArtwork';
 
-/** The pumpkin with an icon at its shoulder, for states that have no drawing of their own. */
+/** The pumpkin with an icon at its top right, for states that have no drawing of their own. */
 export function IconArtwork({ icon }: { icon: LucideIcon }): ReactElement {
   const styles = useStyles();
   return (

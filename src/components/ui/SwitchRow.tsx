@@ -8,7 +8,7 @@ import { useColors } from '@/theme/useTheme';
 
 import { Row, type RowProps } from './Row';
 
-const THUMB_TRAVEL = 20;
+const CHECKED_THUMB_OFFSET = 20;
 
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
@@ -19,7 +19,7 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
 export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowProps): ReactElement {
   const colors = useColors();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.fast }) }],
+    transform: [{ translateX: withTiming(value ? CHECKED_THUMB_OFFSET : 0, { duration: DURATIONS_MS.fast }) }],
   }));
   return (
     <Row

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
-import { createFakeServer, refuseToken } from '@dev/fakes/fakeServer';
+import { createFakeServer, rejectToken } from '@dev/fakes/fakeServer';
 import { FAKE_SESSIONS, FAKE_USER_ID } from '@dev/fakes/fakeSessions';
 
 import { deleteAccount, signIn } from './accountApi';
@@ -16,7 +16,7 @@ const REQUEST = { method: 'GET', path: '/entitlement', responseSchema: z.string(
 /** By default the stored access token has expired and the refresh succeeds. */
 async function createClient(routes = {}) {
   const server = createFakeServer({
-    'GET /entitlement': ({ accessToken }) => (accessToken === 'new-access' ? 'ok' : refuseToken()),
+    'GET /entitlement': ({ accessToken }) => (accessToken === 'new-access' ? 'ok' : rejectToken()),
     'POST /auth/refresh': () => NEW_TOKENS,
     ...routes,
   });
@@ -46,7 +46,7 @@ it('has the rotated tokens after a restart', async () => {
 });
 
 it('keeps the account without tokens when the refresh is refused', async () => {
-  const { api } = await createClient({ 'POST /auth/refresh': refuseToken });
+  const { api } = await createClient({ 'POST /auth/refresh': rejectToken });
 
   await expect(api.sendRequest(REQUEST)).rejects.toMatchObject({ code: 'unauthorized' });
 
@@ -81,7 +81,7 @@ it('discards a response that arrives after sign-out', async () => {
 
 it('does not retry a request with the token of the next account', async () => {
   const { api, server } = await createClient({
-    'GET /entitlement': () => api.sessionStorage.saveSession(OTHER_SESSION).then(refuseToken),
+    'GET /entitlement': () => api.sessionStorage.saveSession(OTHER_SESSION).then(rejectToken),
   });
 
   await expect(api.sendRequest(REQUEST)).rejects.toMatchObject({ kind: 'aborted' });
@@ -97,8 +97,8 @@ it('does not take a Wi-Fi login page for a deleted account', async () => {
 
 it('signs in without the guest token once the server has revoked it', async () => {
   const { api, server } = await createClient({
-    'POST /auth/refresh': refuseToken,
-    'POST /auth/login': ({ accessToken }) => (accessToken ? refuseToken() : NEW_TOKENS),
+    'POST /auth/refresh': rejectToken,
+    'POST /auth/login': ({ accessToken }) => (accessToken ? rejectToken() : NEW_TOKENS),
   });
 
   await signIn(api, CREDENTIALS);

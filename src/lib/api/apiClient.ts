@@ -52,12 +52,12 @@ export function createApiClient(transport: HttpTransport, secureStorage: SecureS
   }
 
   /** Requests that were refused with the same tokens share one refresh. */
-  async function refreshTokens(refusedTokens: Tokens): Promise<void> {
-    if (sessionStorage.getSession()?.tokens !== refusedTokens) return;
+  async function refreshTokens(rejectedTokens: Tokens): Promise<void> {
+    if (sessionStorage.getSession()?.tokens !== rejectedTokens) return;
     const refresh =
-      pendingRefreshes.get(refusedTokens) ??
-      rotateTokens(refusedTokens).finally(() => pendingRefreshes.delete(refusedTokens));
-    pendingRefreshes.set(refusedTokens, refresh);
+      pendingRefreshes.get(rejectedTokens) ??
+      rotateTokens(rejectedTokens).finally(() => pendingRefreshes.delete(rejectedTokens));
+    pendingRefreshes.set(rejectedTokens, refresh);
     await refresh;
   }
 

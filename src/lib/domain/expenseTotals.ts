@@ -5,7 +5,7 @@ import { convertFromPounds, type WeightUnit } from './weight';
 
 export interface CategoryTotal extends Money {
   category: ExpenseCategory;
-  /** The category's share of its currency's total, from 0 to 1. */
+  /** The category's fraction of its currency's total, from 0 to 1. */
   fraction: number;
 }
 

@@ -12,7 +12,7 @@ const FINAL_WEIGHT_SPREAD_LB = 400;
 const DAILY_GAIN_SPREAD_LB = 5;
 
 const MARGIN_PER_GAIN = 0.25;
-/** A share of the current weight, which widens like a random walk: with the square root of the days ahead. */
+/** A fraction of the current weight, which widens like a random walk: with the square root of the days ahead. */
 const MARGIN_PER_ROOT_DAY = 0.015;
 
 export interface GrowthSample {
@@ -32,7 +32,7 @@ export interface GrowthCurve {
 
 export const TYPICAL_CURVE: GrowthCurve = { peakGainDay: 33, decayDayCount: 17 };
 
-/** Returns the share of its final weight that a pumpkin on `curve` has on `day`. */
+/** Returns the fraction of its final weight that a pumpkin on `curve` has on `day`. */
 function calculateMaturity(day: number, curve: GrowthCurve): number {
   return Math.exp(-Math.exp((curve.peakGainDay - day) / curve.decayDayCount));
 }

@@ -4,8 +4,8 @@ import { parseMeasurementCsv } from './measurementCsv';
 
 const HEADER = 'Pumpkin,Date,CC (in),SS (in),ST (in)';
 const ROWS = 'P1,2026-08-05,150.5,100,90\nP2,2026-08-20,120,80.25,75';
-const CLEAN_FILE = `${HEADER}\n${ROWS}\n`;
-const CLEAN_MEASUREMENTS = [
+const VALID_FILE = `${HEADER}\n${ROWS}\n`;
+const EXPECTED_MEASUREMENTS = [
   { pumpkinLabel: 'P1', date: '2026-08-05', ccIn: 150.5, ssIn: 100, stIn: 90 },
   { pumpkinLabel: 'P2', date: '2026-08-20', ccIn: 120, ssIn: 80.25, stIn: 75 },
 ];
@@ -16,25 +16,25 @@ function parseLines(...lines) {
 
 describe('variants of a clean file', () => {
   it.each([
-    ['no change', CLEAN_FILE],
-    ['semicolons', CLEAN_FILE.replaceAll(',', ';')],
-    ['tabs', CLEAN_FILE.replaceAll(',', '\t')],
-    ['vertical bars', CLEAN_FILE.replaceAll(',', '|')],
-    ['a space after each separator', CLEAN_FILE.replaceAll(',', ', ')],
-    ['semicolons and decimal commas', CLEAN_FILE.replaceAll(',', ';').replaceAll('.', ',')],
-    ['a quoted decimal comma', CLEAN_FILE.replace('150.5', '"150,5"')],
-    ['fractions', CLEAN_FILE.replace('150.5', '150 1/2').replace('80.25', '80¼')],
-    ['exponent notation', CLEAN_FILE.replace('150.5', '1.505E+02')],
-    ['units in cells', CLEAN_FILE.replace('150.5', '150.5"').replace('100', '254 cm')],
-    ['a byte order mark and Windows line ends', `\ufeff${CLEAN_FILE.replaceAll('\n', '\r\n')}`],
-    ['mixed line ends', CLEAN_FILE.replace('\n', '\r')],
-    ['title rows', `My patch, 2026\nDate: today\n\n${CLEAN_FILE.replaceAll(',', ';')}`],
-    ["Excel's separator line", `sep=,\n${CLEAN_FILE}`],
-    ['blank rows', CLEAN_FILE.replace('\nP2', '\n\n,,,,\n  \nP2')],
-    ['more empty rows at the end than the row limit', CLEAN_FILE + ',,,,\n'.repeat(110_000)],
-    ['days without lengths', `${CLEAN_FILE}P1,2026-08-21,,,\nP1,2026-12-22,-,-,-`],
-    ['a repeated header', CLEAN_FILE.replace('\nP2', `\n${HEADER}\nP2`)],
-    ['extra columns', CLEAN_FILE.replaceAll('\n', ',Rain,\n')],
+    ['no change', VALID_FILE],
+    ['semicolons', VALID_FILE.replaceAll(',', ';')],
+    ['tabs', VALID_FILE.replaceAll(',', '\t')],
+    ['vertical bars', VALID_FILE.replaceAll(',', '|')],
+    ['a space after each separator', VALID_FILE.replaceAll(',', ', ')],
+    ['semicolons and decimal commas', VALID_FILE.replaceAll(',', ';').replaceAll('.', ',')],
+    ['a quoted decimal comma', VALID_FILE.replace('150.5', '"150,5"')],
+    ['fractions', VALID_FILE.replace('150.5', '150 1/2').replace('80.25', '80¼')],
+    ['exponent notation', VALID_FILE.replace('150.5', '1.505E+02')],
+    ['units in cells', VALID_FILE.replace('150.5', '150.5"').replace('100', '254 cm')],
+    ['a byte order mark and Windows line ends', `\ufeff${VALID_FILE.replaceAll('\n', '\r\n')}`],
+    ['mixed line ends', VALID_FILE.replace('\n', '\r')],
+    ['title rows', `My patch, 2026\nDate: today\n\n${VALID_FILE.replaceAll(',', ';')}`],
+    ["Excel's separator line", `sep=,\n${VALID_FILE}`],
+    ['blank rows', VALID_FILE.replace('\nP2', '\n\n,,,,\n  \nP2')],
+    ['more empty rows at the end than the row limit', VALID_FILE + ',,,,\n'.repeat(110_000)],
+    ['days without lengths', `${VALID_FILE}P1,2026-08-21,,,\nP1,2026-12-22,-,-,-`],
+    ['a repeated header', VALID_FILE.replace('\nP2', `\n${HEADER}\nP2`)],
+    ['extra columns', VALID_FILE.replaceAll('\n', ',Rain,\n')],
     ['upper-case headers', `${HEADER.toUpperCase()}\n${ROWS}`],
     ["growers' names", `Fruit,Date,Circ (in),Side to side (in),End to end (in)\n${ROWS}`],
     ['abbreviations', `Name,Date,C.C. [inches],S-S,EE\n${ROWS}`],
@@ -47,7 +47,7 @@ describe('variants of a clean file', () => {
       'ST (in),SS (in),CC (in),Date,Pumpkin\n90,100,150.5,2026-08-05,P1\n75,80.25,120,2026-08-20,P2',
     ],
   ])('reads %s', (_variant, text) => {
-    expect(parseLines(text)).toMatchObject({ measurements: CLEAN_MEASUREMENTS, errors: [], questions: [] });
+    expect(parseLines(text)).toMatchObject({ measurements: EXPECTED_MEASUREMENTS, errors: [], questions: [] });
   });
 
   it.each([
@@ -64,9 +64,9 @@ describe('variants of a clean file', () => {
     ['5th of August 2026', '8/20/2026 7:30 a.m.'],
     ['2026/08/05 7:00:00 AM EDT', '2026/08/20 19:00:00 GMT+2'],
   ])('reads the dates %s and %s', (firstDate, secondDate) => {
-    const text = CLEAN_FILE.replace('2026-08-05', `"${firstDate}"`).replace('2026-08-20', `"${secondDate}"`);
+    const text = VALID_FILE.replace('2026-08-05', `"${firstDate}"`).replace('2026-08-20', `"${secondDate}"`);
 
-    expect(parseLines(text).measurements).toEqual(CLEAN_MEASUREMENTS);
+    expect(parseLines(text).measurements).toEqual(EXPECTED_MEASUREMENTS);
   });
 
   it.each([
@@ -152,7 +152,7 @@ describe('problems', () => {
     ['"P3,2026-08-06,150,100,90', 'A quotation mark (") is not closed, which may also hide the rows below.'],
   ])('leaves out only the row %s', (row, message) => {
     expect(parseLines(HEADER, ROWS, '', row)).toMatchObject({
-      measurements: CLEAN_MEASUREMENTS,
+      measurements: EXPECTED_MEASUREMENTS,
       errors: [{ rowNumber: 5, message }],
     });
   });
@@ -198,7 +198,7 @@ describe('problems', () => {
   });
 
   it('reads a repeated row once', () => {
-    expect(parseLines(HEADER, ROWS, ROWS)).toMatchObject({ measurements: CLEAN_MEASUREMENTS, errors: [] });
+    expect(parseLines(HEADER, ROWS, ROWS)).toMatchObject({ measurements: EXPECTED_MEASUREMENTS, errors: [] });
   });
 
   it('does not merge two tables without names into one pumpkin', () => {
@@ -211,9 +211,9 @@ describe('problems', () => {
   });
 
   it('answers any damaged file with measurements or an error', () => {
-    const editArbitrary = fc.tuple(fc.nat(CLEAN_FILE.length), fc.nat(20), fc.string({ unit: 'binary-ascii' }));
+    const editArbitrary = fc.tuple(fc.nat(VALID_FILE.length), fc.nat(20), fc.string({ unit: 'binary-ascii' }));
     const property = fc.property(editArbitrary, ([index, deletedCount, insertedText]) => {
-      const text = CLEAN_FILE.slice(0, index) + insertedText + CLEAN_FILE.slice(index + deletedCount);
+      const text = VALID_FILE.slice(0, index) + insertedText + VALID_FILE.slice(index + deletedCount);
       const { measurements, errors } = parseLines(text);
 
       expect(measurements.length + errors.length).toBeGreaterThan(0);

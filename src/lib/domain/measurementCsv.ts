@@ -86,7 +86,7 @@ function readRows(
   const context = { layout, answers, today, readDate, onQuestion: addQuestion };
   for (const tableRow of table.rows) {
     const result = readMeasurementRow(tableRow, context);
-    if ('problem' in result) errors.push({ rowNumber: tableRow.rowNumber, message: result.problem });
+    if ('errorMessage' in result) errors.push({ rowNumber: tableRow.rowNumber, message: result.errorMessage });
     else rows.push(result.value);
   }
   return { rows, errors, questions, inferredAnswers };
@@ -110,7 +110,7 @@ export function parseMeasurementCsv(text: string, options: MeasurementCsvOptions
 
   const layout = resolveLayout(table, options);
   const { unnamedColumns } = layout;
-  const columnQuestions = layout.openRoles.map((role): CsvQuestion => ({ topic: 'column', role }));
+  const columnQuestions = layout.unresolvedRoles.map((role): CsvQuestion => ({ topic: 'column', role }));
   const missingRoles = REQUIRED_ROLES.filter((role) => layout.columnIndexes[role] === undefined);
   if (missingRoles.length > 0) {
     const roleNames = joinWithAnd(missingRoles.map((role) => `one ${ROLE_NAMES[role]} column`));

@@ -4,24 +4,24 @@ import { MAX_LENGTH_IN, MIN_LENGTH_IN } from './limits';
 import type { DatedLengths } from './plausibility';
 import type { LocalDate, Pumpkin } from './records';
 
-export type MeasurementDateProblem = 'inFuture' | 'beforePollination';
+export type DateViolation = 'inFuture' | 'beforePollination';
 
-export function findMeasurementDateProblem(
+export function findDateViolation(
   date: LocalDate,
   { pollinationDate }: Pick<Pumpkin, 'pollinationDate'>,
   today: LocalDate,
-): MeasurementDateProblem | null {
+): DateViolation | null {
   if (date > today) return 'inFuture';
   if (pollinationDate !== null && date < pollinationDate) return 'beforePollination';
   return null;
 }
 
 export function assertValidMeasurement(reading: DatedLengths, pumpkin: Pumpkin, today: LocalDate): void {
-  const dateProblem = findMeasurementDateProblem(reading.date, pumpkin, today);
-  if (dateProblem === 'inFuture') {
+  const violation = findDateViolation(reading.date, pumpkin, today);
+  if (violation === 'inFuture') {
     throw new RangeError(`date ${reading.date} is after today ${today}`);
   }
-  if (dateProblem === 'beforePollination') {
+  if (violation === 'beforePollination') {
     throw new RangeError(`date ${reading.date} is before pollinationDate ${pumpkin.pollinationDate}`);
   }
   for (const dimension of TAPE_DIMENSIONS) {

@@ -7,7 +7,7 @@ import type { LocalNotification } from '@/lib/platform/notifications';
 import type { DateFormatter } from './dateFormatter';
 import { describeOccurrence, getTaskTitle } from './taskLabels';
 
-const REFILL_MESSAGE = 'This is your last reminder for now. Open Overtop to keep them coming.';
+const LAST_REMINDER_MESSAGE = 'This is your last reminder for now. Open Overtop to keep them coming.';
 
 /** The first reminder outside the window becomes the notification that asks the grower to open the app. */
 export function buildReminderNotifications(
@@ -26,6 +26,6 @@ export function buildReminderNotifications(
   }
 
   const notifications = reminders.map(buildNotification);
-  if (firstOmitted) notifications.push({ ...buildNotification(firstOmitted), body: REFILL_MESSAGE });
+  if (firstOmitted) notifications.push({ ...buildNotification(firstOmitted), body: LAST_REMINDER_MESSAGE });
   return notifications;
 }

@@ -1,12 +1,18 @@
 import { createStoreBilling } from './billing';
 
-const paid = { transactionId: '7', productId: 'app.overtop.pro', receipt: 'jws', isPending: false, isFinished: false };
+const paidPurchase = {
+  transactionId: '7',
+  productId: 'app.overtop.pro',
+  receipt: 'jws',
+  isPending: false,
+  isFinished: false,
+};
 const expectedPurchase = { billingProvider: 'google', receipt: 'jws', transactionId: '7', isFinished: false };
 
 function createBilling(purchases = [], overrides = {}) {
   const nativeModule = {
     listPurchases: async () => purchases,
-    purchaseProduct: async (productId) => ({ status: 'purchased', purchase: { ...paid, productId } }),
+    purchaseProduct: async (productId) => ({ status: 'purchased', purchase: { ...paidPurchase, productId } }),
     syncPurchases: jest.fn(async () => true),
     finishPurchase: jest.fn(),
     ...overrides,
@@ -32,13 +38,13 @@ it("returns a purchase with the store's receipt and the billing provider", async
 
 it.each([
   ['notFound', []],
-  ['notFound', [{ ...paid, productId: 'another.product' }]],
-  ['pending', [{ ...paid, isPending: true }]],
+  ['notFound', [{ ...paidPurchase, productId: 'another.product' }]],
+  ['pending', [{ ...paidPurchase, isPending: true }]],
   [
     'purchased',
     [
-      { ...paid, isPending: true },
-      { ...paid, isFinished: true },
+      { ...paidPurchase, isPending: true },
+      { ...paidPurchase, isFinished: true },
     ],
   ],
 ])('restores as %s from %j', async (expectedStatus, purchases) => {
@@ -46,21 +52,21 @@ it.each([
 });
 
 it("restores as cancelled when the store's prompt is dismissed", async () => {
-  const { billing } = createBilling([paid], { syncPurchases: async () => false });
+  const { billing } = createBilling([paidPurchase], { syncPurchases: async () => false });
 
   expect(await billing.restore()).toEqual({ status: 'cancelled' });
 });
 
 it.each([
-  [paid, expectedPurchase],
-  [{ ...paid, isFinished: true }, null],
-  [{ ...paid, isPending: true }, null],
+  [paidPurchase, expectedPurchase],
+  [{ ...paidPurchase, isFinished: true }, null],
+  [{ ...paidPurchase, isPending: true }, null],
 ])('finds in %j the unfinished purchase %j', async (purchase, expected) => {
   expect(await createBilling([purchase]).billing.getUnfinishedPurchase()).toEqual(expected);
 });
 
 it('never prompts while it looks for an unfinished purchase', async () => {
-  const { billing, nativeModule } = createBilling([paid]);
+  const { billing, nativeModule } = createBilling([paidPurchase]);
 
   await billing.getUnfinishedPurchase();
 

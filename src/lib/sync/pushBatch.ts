@@ -5,7 +5,7 @@ import { getPendingSettings } from './settingsRecord';
 import type { SyncContext } from './syncContext';
 
 const MAX_BATCH_SIZE = 500;
-/** In UTF-16 code units. Far below the server's 10 MB, so that a weak signal can carry a batch within the timeout. */
+/** In UTF-16 code units. Far below the server's 10 MB, so that a slow connection sends a batch within the timeout. */
 const MAX_BATCH_JSON_LENGTH = 250_000;
 
 export interface PushBatch {

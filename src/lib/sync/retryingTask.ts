@@ -72,7 +72,7 @@ export function createRetryingTask(
   }
 
   return {
-    queueRun: queueRun,
+    queueRun,
     runInBackground,
     isBackingOff: () => failureCount > 0,
     waitUntilIdle: () => mutex.waitForUnlock(),

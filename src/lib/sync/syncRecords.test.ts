@@ -13,13 +13,13 @@ import { syncRecords } from './syncRecords';
 const plant = buildPlant();
 const PENDING_VERSION = { updatedAt: '2026-08-11T09:00:00.000Z', status: 'pending' };
 
-let answerSync;
+let handleSync;
 let server;
 let context;
 
 beforeEach(async () => {
-  answerSync = jest.fn(async () => buildSyncResponse());
-  server = createFakeServer({ 'POST /sync': ({ body }) => answerSync(body) });
+  handleSync = jest.fn(async () => buildSyncResponse());
+  server = createFakeServer({ 'POST /sync': ({ body }) => handleSync(body) });
   context = await createSyncContext(server.transport);
   await syncRecords(context);
 });
@@ -56,7 +56,7 @@ describe('pushing', () => {
 
   it('sends a record again after a lost response', async () => {
     await insertRecords(context.database, { plant: [plant] });
-    answerSync.mockRejectedValueOnce(new ApiError('timeout', 'timed out'));
+    handleSync.mockRejectedValueOnce(new ApiError('timeout', 'timed out'));
     await expect(syncRecords(context)).rejects.toThrow('timed out');
 
     await syncRecords(context);
@@ -66,7 +66,7 @@ describe('pushing', () => {
 
   it('sends an edit made during the request instead of overwriting it with the echo', async () => {
     await insertRecords(context.database, { plant: [plant] });
-    answerSync.mockImplementationOnce(async ({ changes }) => {
+    handleSync.mockImplementationOnce(async ({ changes }) => {
       await updateRecord(context.database, 'plant', plant.id, { name: 'Renamed' });
       return buildSyncResponse({ changes });
     });
@@ -77,7 +77,7 @@ describe('pushing', () => {
   });
 
   it('stamps later edits with the server’s clock', async () => {
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ serverTime: '2020-05-01T12:00:00.000Z' }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ serverTime: '2020-05-01T12:00:00.000Z' }));
     await syncRecords(context);
 
     await saveRecords(context.database, 'plant', [plant]);
@@ -87,7 +87,7 @@ describe('pushing', () => {
 
   it('clamps a timestamp from a fast clock before the first push to an account', async () => {
     await insertRecords(context.database, { plant: [{ ...plant, updatedAt: '2099-01-01T00:00:00.000Z' }] });
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ serverTime: '2026-05-01T12:00:00.000Z' }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ serverTime: '2026-05-01T12:00:00.000Z' }));
 
     await syncRecords({ ...context, ownerId: 'another-account' });
 
@@ -99,7 +99,7 @@ describe('pushing', () => {
     await insertRecords(context.database, { plant: [plant], seed: [seed] });
     await deleteRecords(context.database, 'seed', [seed.id]);
     await syncRecords(context);
-    answerSync.mockRejectedValueOnce(createResponseError(409, 'cursor_expired', ''));
+    handleSync.mockRejectedValueOnce(createResponseError(409, 'cursor_expired', ''));
 
     await syncRecords(context);
 
@@ -118,13 +118,13 @@ describe('pushing', () => {
 describe('a rejected record', () => {
   beforeEach(async () => {
     await insertRecords(context.database, { plant: [plant] });
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ rejectedChanges: [{ id: plant.id, message: 'name: Bad' }] }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ rejectedChanges: [{ id: plant.id, message: 'name: Bad' }] }));
     await syncRecords(context);
   });
 
   it('is not overwritten by a pull', async () => {
     const changes = [buildWireRecord('plant', { ...plant, name: 'Remote' })];
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ changes }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ changes }));
 
     await syncRecords(context);
 
@@ -143,18 +143,18 @@ describe('a rejected record', () => {
 
 describe('pulling', () => {
   it('resumes after the last committed page', async () => {
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ cursor: 'epoch:500', hasMore: true }));
-    answerSync.mockRejectedValueOnce(new ApiError('offline', 'no response'));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ cursor: 'epoch:500', hasMore: true }));
+    handleSync.mockRejectedValueOnce(new ApiError('offline', 'no response'));
     await expect(syncRecords(context)).rejects.toThrow('no response');
 
     await syncRecords(context);
 
-    expect(answerSync).toHaveBeenLastCalledWith({ since: 'epoch:500', changes: [] });
+    expect(handleSync).toHaveBeenLastCalledWith({ since: 'epoch:500', changes: [] });
   });
 
   it('keeps the cursor when a page cannot be stored', async () => {
     const changes = [buildWireRecord('plant', { ...plant, name: null })];
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ changes, cursor: 'epoch:1' }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ changes, cursor: 'epoch:1' }));
 
     await expect(syncRecords(context)).rejects.toThrow('NOT NULL');
 
@@ -164,7 +164,7 @@ describe('pulling', () => {
   it('deletes the pumpkins of a plant that another device deleted, and pushes their tombstones', async () => {
     const pumpkin = buildPumpkin({ plantId: plant.id });
     await insertRecords(context.database, { pumpkin: [pumpkin] });
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ changes: [buildWireTombstone('plant', plant)] }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ changes: [buildWireTombstone('plant', plant)] }));
 
     await syncRecords(context);
 
@@ -173,10 +173,10 @@ describe('pulling', () => {
 
   it('keeps the pumpkins of a plant that a later page restores', async () => {
     await insertRecords(context.database, { pumpkin: [buildPumpkin({ plantId: plant.id })] });
-    answerSync.mockResolvedValueOnce(
+    handleSync.mockResolvedValueOnce(
       buildSyncResponse({ changes: [buildWireTombstone('plant', plant)], hasMore: true }),
     );
-    answerSync.mockResolvedValueOnce(buildSyncResponse({ changes: [buildWireRecord('plant', plant)] }));
+    handleSync.mockResolvedValueOnce(buildSyncResponse({ changes: [buildWireRecord('plant', plant)] }));
 
     await syncRecords(context);
 
@@ -187,7 +187,7 @@ describe('pulling', () => {
 describe('settings', () => {
   it('keeps a change made during the request', async () => {
     await context.settings.saveVersion(PENDING_VERSION);
-    answerSync.mockImplementationOnce(async ({ changes }) => {
+    handleSync.mockImplementationOnce(async ({ changes }) => {
       const version = { updatedAt: '2026-08-11T09:00:01.000Z', status: 'pending' };
       await context.settings.saveVersion(version, { ...SYNCED_SETTINGS, units: 'metric' });
       return buildSyncResponse({ changes });
@@ -200,7 +200,7 @@ describe('settings', () => {
 
   it('marks settings that the server refuses', async () => {
     await context.settings.saveVersion(PENDING_VERSION);
-    answerSync.mockImplementationOnce(({ changes: [{ id }] }) =>
+    handleSync.mockImplementationOnce(({ changes: [{ id }] }) =>
       buildSyncResponse({ rejectedChanges: [{ id, message: '' }] }),
     );
 

@@ -8,13 +8,13 @@ import { buildWireRecord } from '@dev/testing/wireRecords';
 
 import { createSyncScheduler } from './syncScheduler';
 
-let answerSync;
+let handleSync;
 let server;
 let context;
 let scheduler;
 
-function answerAfterOneSecond(overrides = {}) {
-  answerSync.mockImplementation(
+function delayResponsesByOneSecond(overrides = {}) {
+  handleSync.mockImplementation(
     () => new Promise((resolve) => setTimeout(resolve, 1000, buildSyncResponse(overrides))),
   );
 }
@@ -24,15 +24,15 @@ async function writePlant() {
 }
 
 beforeEach(async () => {
-  answerSync = jest.fn(async () => buildSyncResponse());
-  server = createFakeServer({ 'POST /sync': ({ body }) => answerSync(body) });
+  handleSync = jest.fn(async () => buildSyncResponse());
+  server = createFakeServer({ 'POST /sync': ({ body }) => handleSync(body) });
   context = await createSyncContext(server.transport);
   jest.useFakeTimers();
   scheduler = createSyncScheduler(context, jest.fn());
   context.database.subscribeToCommits(scheduler.scheduleSyncAfterWrite);
   scheduler.setOwner(context.ownerId);
   await jest.advanceTimersByTimeAsync(5000);
-  answerSync.mockClear();
+  handleSync.mockClear();
 });
 
 afterEach(() => {
@@ -47,11 +47,11 @@ it('sends a burst of writes in one request, and then stays idle', async () => {
 
   await jest.advanceTimersByTimeAsync(600_000);
 
-  expect(answerSync.mock.calls.map(([{ changes }]) => changes.length)).toEqual([2]);
+  expect(handleSync.mock.calls.map(([{ changes }]) => changes.length)).toEqual([2]);
 });
 
 it('runs one more sync for all calls made during a sync', async () => {
-  answerAfterOneSecond();
+  delayResponsesByOneSecond();
   scheduler.syncInBackground();
   await jest.advanceTimersByTimeAsync(500);
 
@@ -59,9 +59,9 @@ it('runs one more sync for all calls made during a sync', async () => {
   scheduler.syncInBackground();
 
   await jest.advanceTimersByTimeAsync(400);
-  expect(answerSync).toHaveBeenCalledTimes(1);
+  expect(handleSync).toHaveBeenCalledTimes(1);
   await jest.advanceTimersByTimeAsync(10_000);
-  expect(answerSync).toHaveBeenCalledTimes(2);
+  expect(handleSync).toHaveBeenCalledTimes(2);
 });
 
 it.each([
@@ -71,7 +71,7 @@ it.each([
   jest.spyOn(Math, 'random').mockReturnValue(randomValue);
   const requestTimesMs = [];
   const error = new ApiError('offline', '');
-  answerSync.mockImplementation(async () => {
+  handleSync.mockImplementation(async () => {
     requestTimesMs.push(Date.now());
     throw error;
   });
@@ -84,7 +84,7 @@ it.each([
 });
 
 it('discards a response that arrives after sign-out', async () => {
-  answerAfterOneSecond({ changes: [buildWireRecord('plant', buildPlant())] });
+  delayResponsesByOneSecond({ changes: [buildWireRecord('plant', buildPlant())] });
   scheduler.syncInBackground();
   await jest.advanceTimersByTimeAsync(500);
 
@@ -99,7 +99,7 @@ it('starts no sync while paused', async () => {
     scheduler.syncInBackground();
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(answerSync).not.toHaveBeenCalled();
+    expect(handleSync).not.toHaveBeenCalled();
   });
 });
 
@@ -113,5 +113,5 @@ it('syncs records while a photo is still uploading', async () => {
   await writePlant();
   await scheduler.syncRecords();
 
-  expect(answerSync.mock.lastCall[0].changes).toMatchObject([{ entityType: 'plant' }]);
+  expect(handleSync.mock.lastCall[0].changes).toMatchObject([{ entityType: 'plant' }]);
 });

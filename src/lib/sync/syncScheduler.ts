@@ -5,10 +5,10 @@ import { createRetryingTask, type RetryingTask, type TaskStatus } from './retryi
 import type { SyncDependencies } from './syncContext';
 import { hasPendingChanges, syncRecords } from './syncRecords';
 
-/** Lets a burst of edits travel in one request. */
+/** Batches consecutive edits into one request. */
 const WRITE_DELAY_MS = 2_000;
 
-/** Photos upload beside the records, so that a long upload never delays a measurement. */
+/** Photos upload concurrently with the records, so that a long upload never delays a measurement. */
 export interface SyncStatus {
   records: TaskStatus;
   photos: TaskStatus;

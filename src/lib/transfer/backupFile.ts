@@ -71,23 +71,23 @@ function parseEntries(valuesByType: Record<string, unknown[]>): Pick<Backup, 'en
   return { entries, errors };
 }
 
-/** An invalid record is reported and the others are kept. `problem` is for a file that cannot be used at all. */
-export function parseBackup(text: string): { backup: Backup } | { problem: string } {
+/** An invalid record is reported and the others are kept. errorMessage is for a file that cannot be used at all. */
+export function parseBackup(text: string): { backup: Backup } | { errorMessage: string } {
   let json: unknown;
   try {
     // trim() also removes a byte order mark.
     json = JSON.parse(text.trim());
   } catch {
-    return { problem: DAMAGED_FILE_MESSAGE };
+    return { errorMessage: DAMAGED_FILE_MESSAGE };
   }
 
   const header = headerSchema.safeParse(json).data;
-  if (!header) return { problem: 'This JSON file is not an Overtop backup.' };
+  if (!header) return { errorMessage: 'This JSON file is not an Overtop backup.' };
   if (header.version > FORMAT_VERSION) {
-    return { problem: 'This backup was made by a newer Overtop. Update the app, then import it again.' };
+    return { errorMessage: 'This backup was made by a newer Overtop. Update the app, then import it again.' };
   }
   const body = bodySchema.safeParse(json).data;
-  if (!body) return { problem: DAMAGED_FILE_MESSAGE };
+  if (!body) return { errorMessage: DAMAGED_FILE_MESSAGE };
 
   const settings = backupSettingsSchema.safeParse(body.settings).data ?? null;
   return { backup: { exportedAt: body.exportedAt, settings, ...parseEntries(body.records) } };

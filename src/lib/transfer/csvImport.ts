@@ -5,7 +5,7 @@ import type { Draft, LocalDate, Measurement, Plant, Pumpkin } from '@/lib/domain
 import { getMeasurementId } from '@/lib/repositories/measurementRepository';
 import { saveRecords } from '@/lib/repositories/recordWrites';
 
-import { isSeriesSettled, planCsvImport, type CsvImportRequest, type SeriesPlan } from './csvImportPlan';
+import { isSeriesResolved, planCsvImport, type CsvImportRequest, type SeriesPlan } from './csvImportPlan';
 import { loadGardenIndex } from './gardenIndex';
 
 /** A new pumpkin whose last row is older is stored as picked, so that its age does not keep counting. */
@@ -62,7 +62,7 @@ export function importMeasurements(database: Database, options: CsvImportOptions
     }
 
     for (const plan of planCsvImport(options, garden)) {
-      if (!isSeriesSettled(plan))
+      if (!isSeriesResolved(plan))
         throw new Error(`series ${JSON.stringify(plan.series.key)} lacks a destination or label`);
       const pumpkinId = plan.storedPumpkin?.id ?? addPumpkin(plan);
       const rows = replacesConflicts ? [...plan.added, ...plan.conflicting] : plan.added;

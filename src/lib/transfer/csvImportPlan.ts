@@ -1,5 +1,5 @@
 import { readName } from '@/lib/domain/csv/cellText';
-import { describeDateProblem } from '@/lib/domain/csv/messages';
+import { describeDateError } from '@/lib/domain/csv/messages';
 import type { MeasurementRow, RowError } from '@/lib/domain/csv/types';
 import type { LocalDate, Pumpkin } from '@/lib/domain/records';
 
@@ -32,7 +32,7 @@ export interface SeriesPlan extends Record<RowOutcome, MeasurementRow[]> {
   errors: RowError[];
 }
 
-export function isSeriesSettled({ destination, storedPumpkin, label }: SeriesPlan): boolean {
+export function isSeriesResolved({ destination, storedPumpkin, label }: SeriesPlan): boolean {
   return destination !== null && (storedPumpkin !== null || label !== '');
 }
 
@@ -50,16 +50,16 @@ export function planCsvImport({ seriesList, choices, today }: CsvImportRequest, 
   // Two series can have the same stored pumpkin as their destination.
   const rowNumbersByDay = new Map<string, number>();
 
-  function classifyRow(row: MeasurementRow, pumpkin: Pumpkin): RowOutcome | { problem: string } {
+  function classifyRow(row: MeasurementRow, pumpkin: Pumpkin): RowOutcome | { errorMessage: string } {
     const stored = garden.findMeasurement(pumpkin.id, row.date);
     if (hasSameLengths(row, stored)) return 'unchanged';
-    const dateProblem = describeDateProblem(row.date, pumpkin.pollinationDate, today);
-    if (dateProblem) return { problem: dateProblem };
+    const dateError = describeDateError(row.date, pumpkin.pollinationDate, today);
+    if (dateError) return { errorMessage: dateError };
     if (row.source === 'photo' && stored?.source === 'manual') {
-      return { problem: 'That day has a tape measurement, and a photo estimate never replaces one.' };
+      return { errorMessage: 'That day has a tape measurement, and a photo estimate never replaces one.' };
     }
     const otherRowNumber = rowNumbersByDay.get(pumpkin.id + row.date);
-    if (otherRowNumber) return { problem: `Row ${otherRowNumber} goes to the same pumpkin and date.` };
+    if (otherRowNumber) return { errorMessage: `Row ${otherRowNumber} goes to the same pumpkin and date.` };
     rowNumbersByDay.set(pumpkin.id + row.date, row.rowNumber);
     return stored ? 'conflicting' : 'added';
   }
@@ -82,7 +82,7 @@ export function planCsvImport({ seriesList, choices, today }: CsvImportRequest, 
     for (const row of series.rows) {
       const outcome = storedPumpkin ? classifyRow(row, storedPumpkin) : 'added';
       if (typeof outcome === 'string') plan[outcome].push(row);
-      else plan.errors.push({ rowNumber: row.rowNumber, message: outcome.problem });
+      else plan.errors.push({ rowNumber: row.rowNumber, message: outcome.errorMessage });
     }
     return plan;
   });

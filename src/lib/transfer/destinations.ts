@@ -19,7 +19,7 @@ function isPossiblePlant(plant: Plant | undefined, series: PumpkinSeries): boole
   return series.plantName === null || getNameKey(plant.name) === getNameKey(series.plantName);
 }
 
-function holdsAnyRow(pumpkin: Pumpkin, { rows }: PumpkinSeries, garden: GardenIndex): boolean {
+function containsAnyRow(pumpkin: Pumpkin, { rows }: PumpkinSeries, garden: GardenIndex): boolean {
   return rows.some((row) => hasSameLengths(row, garden.findMeasurement(pumpkin.id, row.date)));
 }
 
@@ -39,10 +39,14 @@ export function findDestination(
 ): Destination | null {
   if (series.pumpkinId !== null && garden.pumpkinsById.has(series.pumpkinId)) return series.pumpkinId;
 
-  const namesakes = (garden.pumpkinsByNameKey.get(getNameKey(label)) ?? []).filter(({ id }) => !reservedIds.has(id));
-  const candidates = label === '' ? [...garden.pumpkinsById.values()] : namesakes;
-  const importedPumpkins = candidates.filter((pumpkin) => holdsAnyRow(pumpkin, series, garden));
-  const matchingPumpkins = namesakes.filter(({ plantId }) => isPossiblePlant(garden.plantsById.get(plantId), series));
+  const sameNamePumpkins = (garden.pumpkinsByNameKey.get(getNameKey(label)) ?? []).filter(
+    ({ id }) => !reservedIds.has(id),
+  );
+  const candidates = label === '' ? [...garden.pumpkinsById.values()] : sameNamePumpkins;
+  const importedPumpkins = candidates.filter((pumpkin) => containsAnyRow(pumpkin, series, garden));
+  const matchingPumpkins = sameNamePumpkins.filter(({ plantId }) =>
+    isPossiblePlant(garden.plantsById.get(plantId), series),
+  );
   const importedMatches = matchingPumpkins.filter((pumpkin) => importedPumpkins.includes(pumpkin));
   const bestPumpkins = [importedMatches, matchingPumpkins, importedPumpkins].find(({ length }) => length > 0);
   if (bestPumpkins) return getOnlyId(bestPumpkins);

@@ -2,7 +2,7 @@ import backupFixture from '@dev/testing/fixtures/backupVersion1.json';
 
 import { readImportContent } from './importFile';
 
-function readWithChange(entityType, changes) {
+function readChangedBackup(entityType, changes) {
   const records = { [entityType]: [{ ...backupFixture.records[entityType][0], ...changes }] };
   return readImportContent(JSON.stringify({ ...backupFixture, records })).backup;
 }
@@ -14,7 +14,7 @@ it.each([
   ['a workbook', 'PK\u0003\u0004\u0014', /workbook or a ZIP file/],
   ['UTF-16 text', '\ufffd\ufffdD\0a\0t\0e\0', /CSV UTF-8/],
 ])('names the cause for %s', (_kind, text, expectedMessage) => {
-  expect(readImportContent(text).problem).toMatch(expectedMessage);
+  expect(readImportContent(text).errorMessage).toMatch(expectedMessage);
 });
 
 it('reads a backup that starts with a byte order mark', () => {
@@ -35,7 +35,7 @@ it.each([
   ['photo', 'takenAt', 'yesterday'],
   ['photo', 'tags', ['\ud83c']],
 ])('rejects the %s whose %s is %j, as the server would', (entityType, fieldName, value) => {
-  expect(readWithChange(entityType, { [fieldName]: value })).toMatchObject({
+  expect(readChangedBackup(entityType, { [fieldName]: value })).toMatchObject({
     entries: [],
     errors: [{ entityType, recordNumber: 1, message: `Its “${fieldName}” is missing or not valid.` }],
   });
@@ -64,6 +64,6 @@ describe('a file of 21 MB', () => {
   });
 
   it('is refused if it is a spreadsheet', () => {
-    expect(readImportContent(`Date,CC,SS,ST${padding}`).problem).toMatch(/a spreadsheet of up to 20 MB/);
+    expect(readImportContent(`Date,CC,SS,ST${padding}`).errorMessage).toMatch(/a spreadsheet of up to 20 MB/);
   });
 });

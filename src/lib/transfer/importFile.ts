@@ -18,19 +18,21 @@ const ZIP_SIGNATURE = 'PK\u0003\u0004';
 const BINARY_START_PATTERN = /^(\ufffd|%PDF)/;
 const JSON_START_PATTERN = /^\s*(\{|\[\s*[{\]])/;
 
-export type ImportContent = { csvText: string } | { backup: Backup } | { problem: string };
+export type ImportContent = { csvText: string } | { backup: Backup } | { errorMessage: string };
 
 /** The content decides the format, because mail and messaging apps change file names. */
 export function readImportContent(text: string): ImportContent {
   if (text.startsWith(ZIP_SIGNATURE)) {
-    return { problem: 'This is a workbook or a ZIP file. Save the sheet as CSV, or unpack the ZIP, and choose that.' };
+    return {
+      errorMessage: 'This is a workbook or a ZIP file. Save the sheet as CSV, or unpack the ZIP, and choose that.',
+    };
   }
-  if (BINARY_START_PATTERN.test(text)) return { problem: UNREADABLE_FILE_MESSAGE };
+  if (BINARY_START_PATTERN.test(text)) return { errorMessage: UNREADABLE_FILE_MESSAGE };
   if (JSON_START_PATTERN.test(text)) return parseBackup(text);
-  return fitsSizeLimit(text, MAX_SPREADSHEET_SIZE_MB) ? { csvText: text } : { problem: TOO_LARGE_MESSAGE };
+  return fitsSizeLimit(text, MAX_SPREADSHEET_SIZE_MB) ? { csvText: text } : { errorMessage: TOO_LARGE_MESSAGE };
 }
 
-/** Measures `text` as UTF-8. It is encoded only if its length alone does not settle the answer. */
+/** Measures `text` as UTF-8. It is encoded only if its length alone does not determine the result. */
 export function fitsSizeLimit(text: string, maxSizeMb: number): boolean {
   const maxByteCount = maxSizeMb * BYTES_PER_MB;
   if (text.length > maxByteCount) return false;

@@ -6,7 +6,7 @@ import { createResponseError } from '@/lib/api/apiError';
 import { listRecords } from '@/lib/repositories/recordStorage';
 import { setEntitlement, useEntitlementStore } from '@/stores/entitlementStore';
 import { updateSettings } from '@/stores/settingsStore';
-import { buildSyncResponse, refuseToken } from '@dev/fakes/fakeServer';
+import { buildSyncResponse, rejectToken } from '@dev/fakes/fakeServer';
 import { buildPlant, buildSeed } from '@dev/testing/builders';
 import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
 import { buildWireRecord, listPushedRecords } from '@dev/testing/wireRecords';
@@ -70,7 +70,7 @@ describe('sync status', () => {
 
   it('keeps the garden when the server ends the session', async () => {
     const { database } = await renderSettings({
-      routes: { 'POST /sync': refuseToken, 'POST /auth/refresh': refuseToken },
+      routes: { 'POST /sync': rejectToken, 'POST /auth/refresh': rejectToken },
     });
 
     expect(screen.getByText('You have been signed out')).toBeVisible();

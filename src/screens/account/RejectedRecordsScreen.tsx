@@ -27,7 +27,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { describeRecord, type RecordDescription } from './describeRecord';
 import { describeRejection } from './describeRejection';
 
-/** Further records take the place of those that have been fixed. */
+/** Records beyond this limit are listed once earlier ones are fixed. */
 const MAX_LISTED_RECORD_COUNT = 50;
 
 interface Rejection extends RecordDescription {

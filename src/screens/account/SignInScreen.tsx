@@ -50,7 +50,7 @@ function BrandHeader({ isTall }: { isTall: boolean }): ReactElement {
 export function SignInScreen(): ReactElement {
   const { api } = useServices();
   const startSession = useStartSession();
-  // Read once, so that the layout holds still while the screen leaves.
+  // Read once, so that the layout does not change during the exit transition.
   const [isFirstRun] = useState(useIsFirstRun());
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const expiredEmail = useSessionStore((state) => state.expiredAccount?.email);

@@ -6,7 +6,7 @@ import { ApiError, createResponseError } from '@/lib/api/apiError';
 import { listRecords } from '@/lib/repositories/recordStorage';
 import { updateSyncState } from '@/lib/repositories/syncRepository';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
-import { buildSyncResponse, createFakeServer, refuseToken } from '@dev/fakes/fakeServer';
+import { buildSyncResponse, createFakeServer, rejectToken } from '@dev/fakes/fakeServer';
 import { FAKE_RECOVERY_CODE, FAKE_TOKENS, FAKE_USER_ID } from '@dev/fakes/fakeSessions';
 import { buildPlant } from '@dev/testing/builders';
 import { grantPro } from '@dev/testing/grantPro';
@@ -17,7 +17,7 @@ import { buildWireRecord } from '@dev/testing/wireRecords';
 const plant = buildPlant();
 const records = { plant: [plant] };
 
-const loseResponse = () => Promise.reject(new ApiError('offline', ''));
+const dropResponse = () => Promise.reject(new ApiError('offline', ''));
 
 async function confirmDeletion() {
   await enterText('Type DELETE to confirm', 'DELETE');
@@ -94,7 +94,7 @@ describe('signing out', () => {
 
   it('keeps the garden of an account that another device has deleted', async () => {
     const { server } = await renderApp('/settings', { session: 'signedIn', records });
-    server.setRoutes({ 'POST /sync': refuseToken, 'POST /auth/refresh': refuseToken });
+    server.setRoutes({ 'POST /sync': rejectToken, 'POST /auth/refresh': rejectToken });
 
     await pressControl('Sign out');
 
@@ -107,10 +107,10 @@ describe('Delete my data', () => {
     const app = await renderApp('/delete-data', {
       session: 'signedIn',
       records,
-      routes: { 'DELETE /me': loseResponse },
+      routes: { 'DELETE /me': dropResponse },
     });
     await confirmDeletion();
-    app.server.setRoutes({ 'DELETE /me': refuseToken, 'POST /auth/refresh': refuseToken });
+    app.server.setRoutes({ 'DELETE /me': rejectToken, 'POST /auth/refresh': rejectToken });
     return app;
   }
 
@@ -146,7 +146,7 @@ describe('a recovery code', () => {
   const emailTakenError = createResponseError(409, 'email_taken', 'This e-mail already has an account.');
 
   async function signUpWithoutResponse() {
-    const routes = { 'POST /auth/signup': loseResponse };
+    const routes = { 'POST /auth/signup': dropResponse };
     const app = await renderApp('/create-account?email=grower@example.com', { routes });
     await enterText('Password', 'giant-pumpkin');
     await pressControl('Create account');
@@ -172,7 +172,7 @@ describe('a recovery code', () => {
   });
 
   it('is shown when a password reset is repeated after a lost response', async () => {
-    const routes = { 'POST /auth/reset-password': loseResponse };
+    const routes = { 'POST /auth/reset-password': dropResponse };
     const { server } = await renderApp('/forgot-password?email=grower@example.com', { routes });
     await enterText('Recovery code', 'AAAA-BBBB-CCCC-DDDD-EEEE');
     await enterText('New password', 'giant-pumpkin');

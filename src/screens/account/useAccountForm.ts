@@ -14,7 +14,7 @@ interface AccountFormOptions<Values, Fields> {
   onSubmit: (form: SubmittedForm<Fields>) => Promise<void>;
 }
 
-/** A form that submits to the server, and shows a refusal until the grower edits a field or submits again. */
+/** A form that submits to the server, and shows its ApiError until the grower edits a field or submits again. */
 export function useAccountForm<Values extends object, Fields extends object>({
   fieldNamesByErrorCode = {},
   describeError = describeApiError,
@@ -23,7 +23,7 @@ export function useAccountForm<Values extends object, Fields extends object>({
 }: AccountFormOptions<Values, Fields>): Form<Values> {
   const navigation = useNavigation();
   const [apiError, setApiError] = useState<ApiError | null>(null);
-  const refusedFieldName = apiError?.code ? fieldNamesByErrorCode[apiError.code] : undefined;
+  const rejectedFieldName = apiError?.code ? fieldNamesByErrorCode[apiError.code] : undefined;
 
   const form = useForm<Values, Fields>({
     ...formOptions,
@@ -46,12 +46,12 @@ export function useAccountForm<Values extends object, Fields extends object>({
 
   return {
     ...form,
-    errorSummary: apiError && refusedFieldName === undefined ? describeError(apiError) : null,
+    errorSummary: apiError && rejectedFieldName === undefined ? describeError(apiError) : null,
     bindField(name) {
       const field = form.bindField(name);
       return {
         value: field.value,
-        error: name === refusedFieldName ? apiError?.message : field.error,
+        error: name === rejectedFieldName ? apiError?.message : field.error,
         onChange(value) {
           setApiError(null);
           field.onChange(value);

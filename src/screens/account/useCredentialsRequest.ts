@@ -19,9 +19,9 @@ export function useCredentialsRequest(
   const startSession = useStartSession();
   const hasLostResponse = useRef(false);
 
-  async function recoverLostResponse({ email, password }: SignInRequest, refusal: unknown): Promise<void> {
+  async function recoverLostResponse({ email, password }: SignInRequest, originalError: unknown): Promise<void> {
     const tokens = await signIn(api, { email, password }).catch((error: unknown) => {
-      throw hasErrorCode(error, 'invalid_credentials') ? refusal : error;
+      throw hasErrorCode(error, 'invalid_credentials') ? originalError : error;
     });
     if (!(await startSession(tokens, email))) return;
     const { recoveryCode } = await replaceRecoveryCode(api, { password });

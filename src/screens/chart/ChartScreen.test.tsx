@@ -38,7 +38,7 @@ function renderChart({ pumpkinFields, latestFields, pastPumpkinCount = 0, compet
   return renderApp(chartUrl, { records, settings });
 }
 
-async function dragToLeftEdge() {
+async function dragCursorToLeftEdge() {
   act(() => fireGestureHandler(getByGestureTestId('growthChart'), [{ state: State.ACTIVE, x: 200 }, { x: 0 }]));
   return screen.findByLabelText('889 lb Bertha, day 47');
 }
@@ -115,7 +115,7 @@ describe('Chart', () => {
     await renderChart();
     LineChart.mockClear();
 
-    await dragToLeftEdge();
+    await dragCursorToLeftEdge();
 
     expect(LineChart).not.toHaveBeenCalled();
   });

@@ -31,7 +31,7 @@ export interface ChartSources {
   metric: GrowthMetric;
 }
 
-/** "Tiny", or for another season than mainSeasonYear "Gus, 2026". A long label is cut short. */
+/** "Tiny", or for another season than mainSeasonYear "Gus, 2026". A long label is truncated. */
 export function formatSeriesName(label: string, seasonYear: number, mainSeasonYear: number): string {
   const characters = [...label];
   const isTooLong = characters.length > MAX_SHORT_LABEL_LENGTH;

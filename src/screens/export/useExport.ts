@@ -17,7 +17,7 @@ const EXPORT_FAILURE_MESSAGE =
 
 export type ExportTarget = EntityType | 'archive' | 'backup';
 
-interface Export {
+interface ExportControls {
   shareExport: (target: ExportTarget) => Promise<void>;
   /** The file that is being written or shared. Other requests are ignored meanwhile. */
   pendingTarget: ExportTarget | null;
@@ -33,7 +33,7 @@ async function confirmOversizedBackup({ content }: SharedContent): Promise<boole
   });
 }
 
-export function useExport(): Export {
+export function useExport(): ExportControls {
   const database = useDatabase();
   const { sharing } = useServices();
   const settings = useSettingsStore();

@@ -29,7 +29,7 @@ import {
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
 import { AnotherFileButton } from './ImportStates';
-import { ConflictCard, PreviewHero, ProblemSection } from './PreviewParts';
+import { ConflictCard, PreviewHero, ErrorSection } from './PreviewParts';
 import type { ImportActions } from './useImportFile';
 import { WithdrawalNotice } from './WithdrawalNotice';
 
@@ -83,7 +83,7 @@ function BackupReview({ backup, plan, actions }: BackupProps & { plan: BackupPla
         noun="record"
         importCount={importCount}
         unchangedCount={countOutcome(plan.entityPlans, 'unchanged')}
-        problemCount={plan.errors.length}
+        errorCount={plan.errors.length}
       />
       <Notice message={`Backup made ${formatter.formatDateTime(backup.exportedAt)}`} />
       {plan.missingPhotoCount > 0 && (
@@ -119,8 +119,8 @@ function BackupReview({ backup, plan, actions }: BackupProps & { plan: BackupPla
           })}
         </List>
       </Section>
-      <ProblemSection
-        problems={plan.errors}
+      <ErrorSection
+        errors={plan.errors}
         getTitle={({ entityType, recordNumber }) => `${ENTITY_LABELS[entityType].singular} ${recordNumber}`}
       />
     </ScrollBody>

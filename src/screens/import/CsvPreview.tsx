@@ -7,13 +7,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { countCsvWrites, countRows, isSeriesSettled, type SeriesPlan } from '@/lib/transfer/csvImportPlan';
+import { countCsvWrites, countRows, isSeriesResolved, type SeriesPlan } from '@/lib/transfer/csvImportPlan';
 import { loadGardenIndex, type GardenIndex } from '@/lib/transfer/gardenIndex';
 
 import { CsvQuestions, QuestionsHeading } from './CsvQuestions';
 import { AnotherFileButton, UnusableFileState } from './ImportStates';
 import { PagedItems } from './PagedItems';
-import { ConflictCard, PreviewHero, ProblemSection } from './PreviewParts';
+import { ConflictCard, PreviewHero, ErrorSection } from './PreviewParts';
 import { SeriesCard } from './SeriesCard';
 import { useCsvImport, type CsvImport } from './useCsvImport';
 import type { ImportActions } from './useImportFile';
@@ -35,21 +35,21 @@ function describeMissingChoice({ destination, label }: SeriesPlan): string {
 
 function Confirmation({ csvImport, replacesConflicts, actions }: ConfirmationProps): ReactElement {
   const { formatCount } = useFormatter();
-  const { plans, hasOpenQuestions, saveImport } = csvImport;
+  const { plans, hasUnansweredQuestions, saveImport } = csvImport;
   const importCount = countCsvWrites(plans, replacesConflicts);
-  const unsettledPlan = plans.find((plan) => !isSeriesSettled(plan));
+  const unresolvedPlan = plans.find((plan) => !isSeriesResolved(plan));
   const importAction = useAsyncAction(async () => {
     const summary = formatCount(await saveImport(replacesConflicts), 'measurement');
     actions.finishImport({ summary, seasonYear: plans.at(-1)?.series.seasonYear });
   });
 
-  if (hasOpenQuestions || importCount === 0) return <AnotherFileButton actions={actions} variant="secondary" />;
+  if (hasUnansweredQuestions || importCount === 0) return <AnotherFileButton actions={actions} variant="secondary" />;
   return (
     <>
-      {unsettledPlan && <Notice message={describeMissingChoice(unsettledPlan)} />}
+      {unresolvedPlan && <Notice message={describeMissingChoice(unresolvedPlan)} />}
       <Button
         label={`Import ${formatCount(importCount, 'measurement')}`}
-        disabled={unsettledPlan !== undefined}
+        disabled={unresolvedPlan !== undefined}
         isPending={importAction.isPending}
         onPress={importAction.runAction}
       />
@@ -61,7 +61,7 @@ function CsvReview({ text, garden, actions }: CsvPreviewProps & { garden: Garden
   const { formatCount } = useFormatter();
   const csvImport = useCsvImport(text, garden);
   const [replacesConflicts, setReplacesConflicts] = useState(false);
-  const { csv, plans, errors, choices, hasOpenQuestions } = csvImport;
+  const { csv, plans, errors, choices, hasUnansweredQuestions } = csvImport;
   const conflictCount = countRows(plans, 'conflicting');
 
   if (csv.isFileRejected) {
@@ -69,14 +69,14 @@ function CsvReview({ text, garden, actions }: CsvPreviewProps & { garden: Garden
   }
   return (
     <ScrollBody footer={<Confirmation csvImport={csvImport} replacesConflicts={replacesConflicts} actions={actions} />}>
-      {hasOpenQuestions ? (
+      {hasUnansweredQuestions ? (
         <QuestionsHeading />
       ) : (
         <PreviewHero
           noun="measurement"
           importCount={countCsvWrites(plans, replacesConflicts)}
           unchangedCount={countRows(plans, 'unchanged')}
-          problemCount={errors.length}
+          errorCount={errors.length}
         />
       )}
       <CsvQuestions
@@ -85,7 +85,7 @@ function CsvReview({ text, garden, actions }: CsvPreviewProps & { garden: Garden
         answers={csvImport.answers}
         onAnswer={csvImport.updateAnswers}
       />
-      {!hasOpenQuestions && (
+      {!hasUnansweredQuestions && (
         <>
           {conflictCount > 0 && (
             <ConflictCard
@@ -107,7 +107,7 @@ function CsvReview({ text, garden, actions }: CsvPreviewProps & { garden: Garden
               ))
             }
           </PagedItems>
-          <ProblemSection problems={errors} getTitle={({ rowNumber }) => `Row ${rowNumber}`} />
+          <ErrorSection errors={errors} getTitle={({ rowNumber }) => `Row ${rowNumber}`} />
         </>
       )}
     </ScrollBody>

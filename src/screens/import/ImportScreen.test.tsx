@@ -10,8 +10,8 @@ import { grantPro } from '@dev/testing/grantPro';
 import { buildEntry, buildPage } from '@dev/testing/leaderboardBuilders';
 import { enterText, pressControl, renderApp } from '@dev/testing/renderApp';
 
-const CLEAN_FILE = 'Pumpkin,Date,CC (in),SS (in),ST (in)\nP1,2026-08-05,151,100,90';
-const OPEN_FILE = 'Pumpkin,Date,Circ,Side to side,EE\nP1,5/8/2026,127,90,80';
+const VALID_FILE = 'Pumpkin,Date,CC (in),SS (in),ST (in)\nP1,2026-08-05,151,100,90';
+const AMBIGUOUS_FILE = 'Pumpkin,Date,Circ,Side to side,EE\nP1,5/8/2026,127,90,80';
 const BACKUP_FILE = JSON.stringify(backupFixture);
 
 const plant = buildPlant();
@@ -42,14 +42,14 @@ it.each([
 });
 
 it('writes nothing before the grower confirms', async () => {
-  const { database } = await openFile(CLEAN_FILE);
+  const { database } = await openFile(VALID_FILE);
   await screen.findByRole('button', { name: 'Import 1 measurement' });
 
   expect(await countAllRecords(database)).toMatchObject({ total: 0 });
 });
 
 it('lists a problem with its row', async () => {
-  await openFile(`${CLEAN_FILE}\nP1,2026-08-12,152,100,90`);
+  await openFile(`${VALID_FILE}\nP1,2026-08-12,152,100,90`);
 
   for (const text of ['Row 3', 'The date 2026-08-12 is in the future.']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -57,7 +57,7 @@ it('lists a problem with its row', async () => {
 });
 
 it('offers no import while a question is open', async () => {
-  await openFile(OPEN_FILE);
+  await openFile(AMBIGUOUS_FILE);
 
   await pressControl('cm', 'radio');
 
@@ -65,7 +65,7 @@ it('offers no import while a question is open', async () => {
 });
 
 it('imports with the chosen date order and unit', async () => {
-  const { database } = await openFile(OPEN_FILE);
+  const { database } = await openFile(AMBIGUOUS_FILE);
 
   await pressControl('Aug 5', 'radio');
   await pressControl('cm', 'radio');
@@ -81,7 +81,7 @@ it('preselects a unit that is evident from the lengths', async () => {
 });
 
 it('imports with the chosen column', async () => {
-  const { database } = await openFile(CLEAN_FILE.replace('CC', 'Round'));
+  const { database } = await openFile(VALID_FILE.replace('CC', 'Round'));
 
   await pressControl(/^Which column is the circumference/);
   await pressControl(/^Round/);
@@ -91,7 +91,7 @@ it('imports with the chosen column', async () => {
 });
 
 it('waits for the choice of a plant', async () => {
-  await openFile(CLEAN_FILE, { plant: [plant] });
+  await openFile(VALID_FILE, { plant: [plant] });
 
   expect(screen.getByRole('button', { name: 'Import 1 measurement' })).toBeDisabled();
 });
@@ -109,7 +109,7 @@ it('creates an unnamed pumpkin with the typed name on the chosen plant', async (
 
 it('replaces a different measurement after the grower opts in', async () => {
   const measurement = buildMeasurement({ pumpkinId: pumpkin.id, date: '2026-08-05' });
-  const { database } = await openFile(CLEAN_FILE, { plant: [plant], pumpkin: [pumpkin], measurement: [measurement] });
+  const { database } = await openFile(VALID_FILE, { plant: [plant], pumpkin: [pumpkin], measurement: [measurement] });
 
   await pressControl(/^Replace with/, 'switch');
   await pressControl('Import 1 measurement');
@@ -118,7 +118,7 @@ it('replaces a different measurement after the grower opts in', async () => {
 });
 
 it("opens the Garden at the file's season", async () => {
-  await openFile(CLEAN_FILE.replace('2026', '2024'));
+  await openFile(VALID_FILE.replace('2026', '2024'));
 
   await pressControl('Import 1 measurement');
   await pressControl('See your garden');

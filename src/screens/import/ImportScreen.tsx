@@ -12,7 +12,7 @@ import { useImportFile, type ChosenFile, type ImportActions } from './useImportF
 function FileContent({ file, actions }: { file: ChosenFile; actions: ImportActions }): ReactElement {
   const { id, content, result } = file;
   if (result) return <ImportedState summary={result.summary} actions={actions} />;
-  if ('problem' in content) return <UnusableFileState message={content.problem} actions={actions} />;
+  if ('errorMessage' in content) return <UnusableFileState message={content.errorMessage} actions={actions} />;
   if ('backup' in content) return <BackupPreview fileId={id} backup={content.backup} actions={actions} />;
   return <CsvPreview text={content.csvText} actions={actions} />;
 }

@@ -17,10 +17,10 @@ interface PreviewHeroProps {
   noun: 'measurement' | 'record';
   importCount: number;
   unchangedCount: number;
-  problemCount: number;
+  errorCount: number;
 }
 
-export function PreviewHero({ noun, importCount, unchangedCount, problemCount }: PreviewHeroProps): ReactElement {
+export function PreviewHero({ noun, importCount, unchangedCount, errorCount }: PreviewHeroProps): ReactElement {
   const { formatNumber } = useFormatter();
   return (
     <Hero
@@ -30,7 +30,7 @@ export function PreviewHero({ noun, importCount, unchangedCount, problemCount }:
       caption="to import"
       facts={[
         unchangedCount > 0 && { label: 'Already here', value: formatNumber(unchangedCount) },
-        problemCount > 0 && { label: 'Problems', value: formatNumber(problemCount), isAccented: true },
+        errorCount > 0 && { label: 'Problems', value: formatNumber(errorCount), isAccented: true },
       ]}
     />
   );
@@ -56,24 +56,24 @@ export function ConflictCard({ message, replacesConflicts, onChange }: ConflictC
   );
 }
 
-interface ProblemSectionProps<Problem> {
-  problems: Problem[];
-  getTitle: (problem: Problem) => string;
+interface ErrorSectionProps<ImportError> {
+  errors: ImportError[];
+  getTitle: (error: ImportError) => string;
 }
 
-export function ProblemSection<Problem extends { message: string }>({
-  problems,
+export function ErrorSection<ImportError extends { message: string }>({
+  errors,
   getTitle,
-}: ProblemSectionProps<Problem>): ReactElement | null {
+}: ErrorSectionProps<ImportError>): ReactElement | null {
   const { formatNumber } = useFormatter();
-  if (problems.length === 0) return null;
+  if (errors.length === 0) return null;
   return (
-    <Section title="Left out" summary={formatNumber(problems.length)}>
-      <PagedItems items={problems} itemName="problem">
-        {(visibleProblems) => (
+    <Section title="Left out" summary={formatNumber(errors.length)}>
+      <PagedItems items={errors} itemName="problem">
+        {(visibleErrors) => (
           <List>
-            {visibleProblems.map((problem, index) => (
-              <Row key={index} title={getTitle(problem)} subtitle={problem.message} />
+            {visibleErrors.map((error, index) => (
+              <Row key={index} title={getTitle(error)} subtitle={error.message} />
             ))}
           </List>
         )}

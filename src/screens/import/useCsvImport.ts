@@ -15,7 +15,7 @@ export interface CsvImport {
   csv: MeasurementCsv;
   answers: CsvAnswers;
   updateAnswers: (changes: CsvAnswers) => void;
-  hasOpenQuestions: boolean;
+  hasUnansweredQuestions: boolean;
   choices: CsvImportRequest['choices'];
   updateChoice: (seriesKey: string, changes: SeriesChoice) => void;
   plans: SeriesPlan[];
@@ -43,7 +43,7 @@ export function useCsvImport(text: string, garden: GardenIndex): CsvImport {
     csv,
     answers,
     updateAnswers: (changes) => setGivenAnswers((previous) => ({ ...previous, ...changes })),
-    hasOpenQuestions: !csv.questions.every((question) => isQuestionAnswered(question, answers)),
+    hasUnansweredQuestions: !csv.questions.every((question) => isQuestionAnswered(question, answers)),
     choices,
     updateChoice: (seriesKey, changes) =>
       setChoices((previous) => ({ ...previous, [seriesKey]: { ...previous[seriesKey], ...changes } })),

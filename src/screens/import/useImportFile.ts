@@ -42,7 +42,7 @@ export function useImportFile(): { file: ChosenFile | null; actions: ImportActio
   const pickAction = useAsyncAction(async () => {
     const pick = await filePicker.pickTextFile(MAX_BACKUP_BYTE_COUNT);
     if (pick.status === 'cancelled') return;
-    const content = pick.status === 'tooLarge' ? { problem: TOO_LARGE_MESSAGE } : readImportContent(pick.text);
+    const content = pick.status === 'tooLarge' ? { errorMessage: TOO_LARGE_MESSAGE } : readImportContent(pick.text);
     setFile({ id: randomUUID(), fileName: pick.fileName, content, result: null });
   }, UNREADABLE_FILE_MESSAGE);
 

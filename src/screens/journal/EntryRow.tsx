@@ -13,7 +13,7 @@ import type { WithPhotos } from '@/lib/repositories/photoRepository';
 import { EntryText } from './EntryText';
 
 const VISIBLE_LINE_COUNT = 3;
-const SPOKEN_TEXT_LENGTH = 200;
+const MAX_ACCESSIBILITY_TEXT_LENGTH = 200;
 const THUMBNAIL_SIZE = 88;
 
 interface EntryRowProps {
@@ -30,7 +30,7 @@ export const EntryRow = memo(function EntryRow({ entry, caption }: EntryRowProps
     formatFullDate(date),
     caption,
     kind === 'diagnosis' && 'Plant doctor',
-    text.slice(0, SPOKEN_TEXT_LENGTH),
+    text.slice(0, MAX_ACCESSIBILITY_TEXT_LENGTH),
     photos.length > 0 && formatCount(photos.length, 'photo'),
   ]);
   return (

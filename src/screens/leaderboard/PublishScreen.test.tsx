@@ -27,7 +27,7 @@ const options = { session: 'signedIn', records: { plant: [plant], pumpkin: [pump
 beforeEach(grantPro);
 
 describe('publishing', () => {
-  async function publishAs(displayName, routes = {}) {
+  async function publishResult(displayName, routes = {}) {
     const app = await renderApp(`/pumpkins/${pumpkin.id}/result`, {
       ...options,
       routes: { 'GET /leaderboard': () => buildPage([]), 'POST /leaderboard': () => entry, ...routes },
@@ -39,7 +39,7 @@ describe('publishing', () => {
   }
 
   it("sends the unrounded weight, the competition's name and the year of the weigh-off", async () => {
-    const { server } = await publishAs('Maple Hill');
+    const { server } = await publishResult('Maple Hill');
 
     expect(server.listRequests('POST /leaderboard')[0].body).toEqual({
       pumpkinId: pumpkin.id,
@@ -52,19 +52,19 @@ describe('publishing', () => {
   });
 
   it('opens the leaderboard afterwards', async () => {
-    await publishAs('Maple Hill');
+    await publishResult('Maple Hill');
 
     expect(screen).toHavePathname('/leaderboard');
   });
 
   it('asks for a display name', async () => {
-    await publishAs(' ');
+    await publishResult(' ');
 
     expect(screen.getByText('Enter the name that other growers will see.')).toBeOnTheScreen();
   });
 
   it('remembers the first display name', async () => {
-    await publishAs('Maple Hill');
+    await publishResult('Maple Hill');
 
     expect(useSettingsStore.getState().displayName).toBe('Maple Hill');
   });
@@ -72,7 +72,7 @@ describe('publishing', () => {
   it('publishes nothing when the sync before it fails', async () => {
     const routes = { 'POST /sync': () => Promise.reject(createResponseError(500, 'internal_error', '')) };
 
-    const { server } = await publishAs('Maple Hill', routes);
+    const { server } = await publishResult('Maple Hill', routes);
 
     expect(server.listRequests('POST /leaderboard')).toEqual([]);
   });
@@ -80,7 +80,7 @@ describe('publishing', () => {
   it('publishes nothing when the form is closed during the sync before it', async () => {
     let resolveSync;
     const syncResponse = new Promise((resolve) => (resolveSync = resolve));
-    const { server } = await publishAs('Maple Hill', { 'POST /sync': () => syncResponse });
+    const { server } = await publishResult('Maple Hill', { 'POST /sync': () => syncResponse });
     await pressControl('Close');
     await pressControl('Discard');
 
@@ -97,7 +97,7 @@ describe('publishing', () => {
       throw new ApiError('timeout', '');
     }
     const routes = { 'GET /leaderboard': () => buildPage(serverEntries), 'POST /leaderboard': publishWithoutResponse };
-    await publishAs('Maple Hill', routes);
+    await publishResult('Maple Hill', routes);
 
     await pressControl('Close');
     await pressControl('Discard');
@@ -108,25 +108,25 @@ describe('publishing', () => {
   it("shows the server's rejection", async () => {
     const rejection = createResponseError(422, 'entry_rejected', 'The weight must be between 1 and 3,000 lb.');
 
-    await publishAs('Maple Hill', { 'POST /leaderboard': () => Promise.reject(rejection) });
+    await publishResult('Maple Hill', { 'POST /leaderboard': () => Promise.reject(rejection) });
 
     expect(screen.getByText('The weight must be between 1 and 3,000 lb.')).toBeOnTheScreen();
   });
 });
 
 describe('a pumpkin that another device published', () => {
-  function renderPublished(url) {
+  function renderPublishedPumpkin(url) {
     return renderApp(url, { ...options, routes: { 'GET /leaderboard': () => buildPage([entry]) } });
   }
 
-  async function renderOffline(url) {
-    const app = await renderPublished(url);
+  async function renderPumpkinOffline(url) {
+    const app = await renderPublishedPumpkin(url);
     await act(() => app.server.setOnline(false));
     return app;
   }
 
   it('can be withdrawn from its competition', async () => {
-    const { server } = await renderPublished(`/competitions/${competition.id}`);
+    const { server } = await renderPublishedPumpkin(`/competitions/${competition.id}`);
     const withdrawalRoute = `DELETE /leaderboard/${entry.id}`;
     server.setRoutes({ [withdrawalRoute]: () => null, 'GET /leaderboard': () => buildPage([]) });
 
@@ -138,7 +138,7 @@ describe('a pumpkin that another device published', () => {
   });
 
   it('stays published when its withdrawal fails', async () => {
-    await renderOffline(`/competitions/${competition.id}`);
+    await renderPumpkinOffline(`/competitions/${competition.id}`);
 
     await pressControl('Withdraw P1');
     await pressControl('Withdraw entry');
@@ -151,7 +151,7 @@ describe('a pumpkin that another device published', () => {
     ['Delete plant', `/plants/${plant.id}/edit`],
     ['Delete weigh-off', `/pumpkins/${pumpkin.id}/weigh-off`],
   ])('warns offline before "%s"', async (buttonName, url) => {
-    await renderOffline(url);
+    await renderPumpkinOffline(url);
 
     await pressControl(buttonName);
 
@@ -162,7 +162,7 @@ describe('a pumpkin that another device published', () => {
     ['Lost', 'edit', 'Save pumpkin'],
     ['Damaged', 'weigh-off', 'Save weigh-off'],
   ])('warns offline before it becomes "%s"', async (chipName, routeName, buttonName) => {
-    await renderOffline(`/pumpkins/${pumpkin.id}/${routeName}`);
+    await renderPumpkinOffline(`/pumpkins/${pumpkin.id}/${routeName}`);
 
     await pressControl(chipName, 'radio');
     await pressControl(buttonName);
@@ -174,7 +174,7 @@ describe('a pumpkin that another device published', () => {
     ['Keep editing', WEIGHT_LB],
     ['Save and withdraw', 1700],
   ])('after a new weight and "%s", weighs %d lb', async (buttonName, expectedWeightLb) => {
-    const { database } = await renderOffline(`/pumpkins/${pumpkin.id}/weigh-off`);
+    const { database } = await renderPumpkinOffline(`/pumpkins/${pumpkin.id}/weigh-off`);
 
     await enterText('Weight on the scale', '1700');
     await pressControl('Save weigh-off');
@@ -184,7 +184,7 @@ describe('a pumpkin that another device published', () => {
   });
 
   it('is renamed without a question', async () => {
-    const { database } = await renderOffline(`/pumpkins/${pumpkin.id}/edit`);
+    const { database } = await renderPumpkinOffline(`/pumpkins/${pumpkin.id}/edit`);
 
     await enterText('Label', 'Moose');
     await pressControl('Save pumpkin');

@@ -6,8 +6,14 @@ import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/rend
 
 const plant = buildPlant();
 const pumpkin = buildPumpkin({ plantId: plant.id, pollinationDate: '2026-06-20' });
-const yesterday = buildMeasurement({ pumpkinId: pumpkin.id, date: '2026-08-10', ccIn: 148, ssIn: 99, stIn: 89 });
-const today = buildMeasurement({ pumpkinId: pumpkin.id });
+const previousMeasurement = buildMeasurement({
+  pumpkinId: pumpkin.id,
+  date: '2026-08-10',
+  ccIn: 148,
+  ssIn: 99,
+  stIn: 89,
+});
+const currentMeasurement = buildMeasurement({ pumpkinId: pumpkin.id });
 
 async function renderForm({ measurement = [], editedId = '', ...options } = {}) {
   const records = { plant: [plant], pumpkin: [pumpkin], measurement };
@@ -15,7 +21,7 @@ async function renderForm({ measurement = [], editedId = '', ...options } = {}) 
     records,
     ...options,
   });
-  return { database, listStored: () => listMeasurements(database, pumpkin.id) };
+  return { database, listStoredMeasurements: () => listMeasurements(database, pumpkin.id) };
 }
 
 async function enterLengths(cc, ss, st) {
@@ -66,7 +72,7 @@ describe('while typing', () => {
 });
 
 it('moves a tape a quarter of an inch from the last reading for a screen reader', async () => {
-  await renderForm({ measurement: [yesterday] });
+  await renderForm({ measurement: [previousMeasurement] });
 
   fireEvent(screen.getByLabelText('Circumference tape'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
@@ -99,16 +105,16 @@ describe('before saving', () => {
   });
 
   it('lets the grower keep inches', async () => {
-    const { listStored } = await renderForm();
+    const { listStoredMeasurements } = await renderForm();
     await saveLengths('400', '340', '332');
 
     await pressControl(/^Keep inches/);
 
-    expect(await listStored()).toMatchObject([{ ccIn: 400 }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ ccIn: 400 }]);
   });
 
   it('asks about CC 15 the day after CC 148', async () => {
-    await renderForm({ measurement: [yesterday] });
+    await renderForm({ measurement: [previousMeasurement] });
 
     await saveLengths('15', '100', '90');
 
@@ -116,16 +122,16 @@ describe('before saving', () => {
   });
 
   it('lets the grower keep an implausible length', async () => {
-    const { listStored } = await renderForm({ measurement: [yesterday] });
+    const { listStoredMeasurements } = await renderForm({ measurement: [previousMeasurement] });
     await saveLengths('15', '100', '90');
 
     await pressControl('Save anyway');
 
-    expect(await listStored()).toMatchObject([{ ccIn: 148 }, { ccIn: 15 }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ ccIn: 148 }, { ccIn: 15 }]);
   });
 
   it('asks about rows that still show the last reading', async () => {
-    await renderForm({ measurement: [yesterday] });
+    await renderForm({ measurement: [previousMeasurement] });
     await enterText('Circumference (CC)', '150');
 
     await pressControl('Save measurement');
@@ -137,12 +143,12 @@ describe('before saving', () => {
     ['Replace it', 151],
     ['Cancel', 150],
   ])('follows the answer "%s" about a second measurement on one date', async (answer, expectedCcIn) => {
-    const { listStored } = await renderForm({ measurement: [today] });
+    const { listStoredMeasurements } = await renderForm({ measurement: [currentMeasurement] });
     await saveLengths('151', '100', '90');
 
     await pressControl(answer);
 
-    expect(await listStored()).toMatchObject([{ ccIn: expectedCcIn }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ ccIn: expectedCcIn }]);
   });
 });
 
@@ -155,12 +161,12 @@ it('saves a loss of an inch without a question, as −7 lb a day', async () => {
 });
 
 it('dates a measurement by the new day after midnight', async () => {
-  const { listStored } = await renderForm({ now: '2026-08-11T23:59:55' });
+  const { listStoredMeasurements } = await renderForm({ now: '2026-08-11T23:59:55' });
   await act(() => jest.advanceTimersByTimeAsync(6000));
 
   await saveLengths('150', '100', '90');
 
-  expect(await listStored()).toMatchObject([{ date: '2026-08-12' }]);
+  expect(await listStoredMeasurements()).toMatchObject([{ date: '2026-08-12' }]);
 });
 
 it('reports a failed save and keeps the lengths', async () => {
@@ -188,22 +194,28 @@ it('saves once for a double tap', async () => {
 
 describe('editing', () => {
   it('keeps 63.25 in when only the date is edited in cm', async () => {
-    const { listStored } = await renderForm({ measurement: [{ ...today, ccIn: 63.25 }], editedId: today.id });
+    const { listStoredMeasurements } = await renderForm({
+      measurement: [{ ...currentMeasurement, ccIn: 63.25 }],
+      editedId: currentMeasurement.id,
+    });
     await pressControl('Switch to cm');
     await pressControl('Date: Today');
     await pressControl('Sunday, August 9, 2026', 'radio');
 
     await pressControl('Save measurement');
 
-    expect(await listStored()).toMatchObject([{ date: '2026-08-09', ccIn: 63.25 }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ date: '2026-08-09', ccIn: 63.25 }]);
   });
 
   it('deletes the measurement after a confirmation', async () => {
-    const { listStored } = await renderForm({ measurement: [today], editedId: today.id });
+    const { listStoredMeasurements } = await renderForm({
+      measurement: [currentMeasurement],
+      editedId: currentMeasurement.id,
+    });
     await pressControl('Delete measurement');
 
     await pressControl('Delete measurement');
 
-    expect(await listStored()).toEqual([]);
+    expect(await listStoredMeasurements()).toEqual([]);
   });
 });

@@ -28,11 +28,11 @@ const TAPE_HINTS: Record<TapeDimension, string> = {
 function MeasurementForm(history: PumpkinHistory): ReactElement {
   const { measurementId } = useLocalSearchParams<{ measurementId?: string }>();
   // Read once: saving under another date removes this id while the form is still on screen.
-  const [edited] = useState(() => history.measurements.find(({ id }) => id === measurementId));
+  const [editedMeasurement] = useState(() => history.measurements.find(({ id }) => id === measurementId));
   const [activeDimension, setActiveDimension] = useState<TapeDimension>('ccIn');
   const { draft, photosField, errorSummary, isSubmitted, saveAction, deleteAction } = useMeasurementForm(
     history,
-    edited,
+    editedMeasurement,
   );
 
   return (
@@ -74,8 +74,12 @@ function MeasurementForm(history: PumpkinHistory): ReactElement {
             {...photosField}
           />
         </View>
-        {edited && (
-          <TextButton label="Delete measurement" color="destructive" onPress={() => deleteAction.runAction(edited)} />
+        {editedMeasurement && (
+          <TextButton
+            label="Delete measurement"
+            color="destructive"
+            onPress={() => deleteAction.runAction(editedMeasurement)}
+          />
         )}
       </ScrollBody>
     </Screen>

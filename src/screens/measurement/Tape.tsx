@@ -13,8 +13,8 @@ import { createStylesHook } from '@/theme/useTheme';
 
 import { STEP_LENGTHS, STEP_WIDTH, TAPE_HEIGHT, TapeScale } from './TapeScale';
 
-/** Where the tape of an empty row rests. */
-const RESTING_LENGTH_IN = 20;
+/** The position of the tape while lengthIn is null. */
+const DEFAULT_LENGTH_IN = 20;
 
 interface TapeProps {
   label: string;
@@ -33,7 +33,7 @@ export function Tape({ label, lengthIn, previousLengthIn, unit, isActive, onChan
   const convertToSteps = (valueIn: number): number => convertFromInches(valueIn, unit) / stepLength;
   const minStep = Math.ceil(convertToSteps(MIN_LENGTH_IN));
   const maxStep = Math.floor(convertToSteps(MAX_LENGTH_IN));
-  const valuePosition = clampNumber(convertToSteps(lengthIn ?? RESTING_LENGTH_IN), minStep, maxStep);
+  const valuePosition = clampNumber(convertToSteps(lengthIn ?? DEFAULT_LENGTH_IN), minStep, maxStep);
 
   const position = useSharedValue(valuePosition);
   /** The step under the needle during a drag, and null otherwise. */
@@ -48,7 +48,7 @@ export function Tape({ label, lengthIn, previousLengthIn, unit, isActive, onChan
     onChange(convertToInches(clampNumber(step, minStep, maxStep) * stepLength, unit));
   }
 
-  // The tape has no momentum: a day's growth is a few marks, and a glide would overshoot it.
+  // The tape has no momentum: a day's growth is a few marks, and inertial scrolling would overshoot it.
   const dragGesture = Gesture.Pan()
     .withTestId(label)
     .activeOffsetX([-4, 4])

@@ -15,7 +15,7 @@ export const STEP_LENGTHS: Record<LengthUnit, number> = { in: 0.25, cm: 0.5 };
 const MARK_HEIGHTS = [22, 9, 15, 9];
 const STEPS_PER_SEGMENT = MARK_HEIGHTS.length;
 const SEGMENT_WIDTH = STEPS_PER_SEGMENT * STEP_WIDTH;
-/** Drawn beyond each edge, so that a fast drag does not outrun the next render. */
+/** Drawn beyond each edge, so that a fast drag shows no gap before the next render. */
 const OVERSCAN_SEGMENT_COUNT = 3;
 const MARKER_WIDTH = 14;
 const MARKER_HEIGHT = 8;

@@ -11,7 +11,7 @@ import { getCompleteLengths, listUntouchedDimensions } from './tapeEntries';
 import type { MeasurementDraft } from './useMeasurementDraft';
 
 interface ReviewOptions {
-  edited: EstimatedMeasurement | undefined;
+  editedMeasurement: EstimatedMeasurement | undefined;
   formulaId: FormulaId;
   formatter: Formatter;
 }
@@ -30,11 +30,11 @@ async function resolveUnit(
   return answer?.lengths ?? null;
 }
 
-/** Asks about each doubt in the draft. Resolves with the lengths to save, or with null if the form must stay open. */
+/** Confirms each suspect value in `draft`. Resolves with the lengths to save, or with null to keep the form open. */
 export async function reviewDraft(draft: MeasurementDraft, options: ReviewOptions): Promise<TapeLengths | null> {
   const enteredLengths = getCompleteLengths(draft.entries);
   if (!enteredLengths) return null;
-  if (options.edited && !draft.hasChanges) return enteredLengths;
+  if (options.editedMeasurement && !draft.hasChanges) return enteredLengths;
 
   // The unit comes first, because a length in the wrong unit is often out of range.
   const lengths = await resolveUnit(draft, enteredLengths, options);

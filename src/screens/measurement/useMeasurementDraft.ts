@@ -28,24 +28,24 @@ export interface MeasurementDraft {
 
 export function useMeasurementDraft(
   measurements: EstimatedMeasurement[],
-  edited: EstimatedMeasurement | undefined,
+  editedMeasurement: EstimatedMeasurement | undefined,
 ): MeasurementDraft {
   const { lengthUnit } = useFormatter();
   const today = useToday();
   const [chosenDate, setDate] = useState<LocalDate | null>(null);
   const [changedEntries, setChangedEntries] = useState<Partial<TapeEntries>>({});
 
-  const date = chosenDate ?? edited?.date ?? today;
-  const otherReadings = measurements.filter(({ id, source }) => id !== edited?.id && source === 'manual');
+  const date = chosenDate ?? editedMeasurement?.date ?? today;
+  const otherReadings = measurements.filter(({ id, source }) => id !== editedMeasurement?.id && source === 'manual');
   const previous = otherReadings.filter((reading) => reading.date < date).at(-1) ?? null;
   const reference = previous ?? otherReadings[0] ?? null;
-  const initialLengths = edited ?? otherReadings.find((reading) => reading.date === date) ?? reference;
+  const initialLengths = editedMeasurement ?? otherReadings.find((reading) => reading.date === date) ?? reference;
   const entries = buildEntries(
     (dimension) =>
       changedEntries[dimension] ?? {
         lengthIn: initialLengths?.[dimension] ?? null,
         typedText: null,
-        isTouched: edited !== undefined,
+        isTouched: editedMeasurement !== undefined,
       },
   );
 
@@ -73,7 +73,7 @@ export function useMeasurementDraft(
   }, []);
 
   const changedRowCount = Object.keys(changedEntries).length;
-  const source = edited && changedRowCount < TAPE_DIMENSIONS.length ? edited.source : 'manual';
-  const hasChanges = changedRowCount > 0 || (edited !== undefined && date !== edited.date);
+  const source = editedMeasurement && changedRowCount < TAPE_DIMENSIONS.length ? editedMeasurement.source : 'manual';
+  const hasChanges = changedRowCount > 0 || (editedMeasurement !== undefined && date !== editedMeasurement.date);
   return { date, entries, source, previous, reference, hasChanges, setDate, setText, setLength, setUnit };
 }

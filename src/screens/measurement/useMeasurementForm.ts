@@ -37,22 +37,24 @@ export interface MeasurementForm {
 
 export function useMeasurementForm(
   { pumpkin, measurements }: PumpkinHistory,
-  edited: EstimatedMeasurement | undefined,
+  editedMeasurement: EstimatedMeasurement | undefined,
 ): MeasurementForm {
   const database = useDatabase();
   const { photoStorage } = useServices();
   const formatter = useFormatter();
   const today = useToday();
   const formulaId = useSettingsStore((settings) => settings.formulaId);
-  const draft = useMeasurementDraft(measurements, edited);
+  const draft = useMeasurementDraft(measurements, editedMeasurement);
   const [changedAttachments, setAttachments] = useState<PhotoAttachment[] | null>(null);
-  const attachments = changedAttachments ?? toAttachments(edited?.photoIds ?? []);
+  const attachments = changedAttachments ?? toAttachments(editedMeasurement?.photoIds ?? []);
   const { leaveScreen, hasLeftScreen } = useLeaveGuard(draft.hasChanges || changedAttachments !== null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const { date, source } = draft;
-  const replaced = measurements.find((measurement) => measurement.date === date && measurement.id !== edited?.id);
-  const dateError = describeMeasurementDateError({ date, source, pumpkin, replaced, today }, formatter);
+  const replacedMeasurement = measurements.find(
+    (measurement) => measurement.date === date && measurement.id !== editedMeasurement?.id,
+  );
+  const dateError = describeMeasurementDateError({ date, source, pumpkin, replacedMeasurement, today }, formatter);
 
   function openPumpkinDetail(): void {
     router.dismissTo(`/pumpkins/${pumpkin.id}?isJustMeasured=true`);
@@ -61,17 +63,17 @@ export function useMeasurementForm(
   const saveAction = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (hasLeftScreen() || dateError !== undefined) return;
-    const lengths = await reviewDraft(draft, { edited, formulaId, formatter });
-    if (!lengths || !(await confirmReplacement(replaced, formatter))) return;
+    const lengths = await reviewDraft(draft, { editedMeasurement, formulaId, formatter });
+    if (!lengths || !(await confirmReplacement(replacedMeasurement, formatter))) return;
 
-    const confidence = source === 'photo' ? (edited?.confidence ?? null) : null;
+    const confidence = source === 'photo' ? (editedMeasurement?.confidence ?? null) : null;
     const fields = { ...lengths, pumpkinId: pumpkin.id, date, source, confidence };
     const owner = { plantId: pumpkin.plantId, pumpkinId: pumpkin.id };
     await saveWithAttachments(database, { photoStorage, attachments, owner }, (transaction, photoIds) =>
-      saveMeasurement(transaction, { ...fields, photoIds }, edited?.id),
+      saveMeasurement(transaction, { ...fields, photoIds }, editedMeasurement?.id),
     );
     playSuccessHaptic();
-    leaveScreen(edited ? undefined : openPumpkinDetail);
+    leaveScreen(editedMeasurement ? undefined : openPumpkinDetail);
   });
 
   const deleteAction = useAsyncAction(async (measurement: EstimatedMeasurement) => {

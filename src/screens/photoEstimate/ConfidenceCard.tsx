@@ -12,7 +12,7 @@ import { formatPercent } from '@/lib/format/formatPercent';
 const MIN_HIGH_CONFIDENCE = 0.8;
 const MIN_MEDIUM_CONFIDENCE = 0.5;
 
-const REMEDIES: Record<LimitingFactor, string> = {
+const ADVICE_BY_FACTOR: Record<LimitingFactor, string> = {
   single_view: 'Add an end-on photo, which shows how wide it is.',
   short_reference: 'Use a longer stick.',
   misplaced_reference: 'Stand the stick upright on the ground, beside the pumpkin’s middle.',
@@ -46,7 +46,7 @@ export function ConfidenceCard({ estimate }: { estimate: PhotoEstimate }): React
       {limitingFactors.map((factor) => (
         <View key={factor} style={styles.row}>
           <Icon icon={Lightbulb} size={18} color="accentText" />
-          <Text style={styles.text}>{REMEDIES[factor]}</Text>
+          <Text style={styles.text}>{ADVICE_BY_FACTOR[factor]}</Text>
         </View>
       ))}
     </Card>

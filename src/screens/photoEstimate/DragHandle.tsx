@@ -9,14 +9,14 @@ import { playSelectionHaptic } from '@/lib/platform/haptics';
 
 const TARGET_SIZE = 48;
 /** A screen reader's step, in image coordinates. */
-const STEP = 0.01;
+const ACCESSIBILITY_STEP = 0.01;
 
 /** The adjustable role has one axis, so the horizontal one takes custom actions. */
 const MOVE_ACTIONS = [
-  { name: 'increment', stepX: 0, stepY: -STEP },
-  { name: 'decrement', stepX: 0, stepY: STEP },
-  { name: 'moveLeft', label: 'Move left', stepX: -STEP, stepY: 0 },
-  { name: 'moveRight', label: 'Move right', stepX: STEP, stepY: 0 },
+  { name: 'increment', stepX: 0, stepY: -ACCESSIBILITY_STEP },
+  { name: 'decrement', stepX: 0, stepY: ACCESSIBILITY_STEP },
+  { name: 'moveLeft', label: 'Move left', stepX: -ACCESSIBILITY_STEP, stepY: 0 },
+  { name: 'moveRight', label: 'Move right', stepX: ACCESSIBILITY_STEP, stepY: 0 },
 ];
 
 interface DragHandleProps {

@@ -27,7 +27,7 @@ export function FrameHandles({ frame, layout, onChange }: FrameHandlesProps): Re
           layout={layout}
           onMove={(point) => onChange(moveCorner(frame, corner, point))}
         >
-          <View style={styles.knob} />
+          <View style={styles.handle} />
         </DragHandle>
       ))}
     </>
@@ -35,7 +35,7 @@ export function FrameHandles({ frame, layout, onChange }: FrameHandlesProps): Re
 }
 
 const styles = StyleSheet.create({
-  knob: {
+  handle: {
     width: 22,
     height: 22,
     borderRadius: 11,

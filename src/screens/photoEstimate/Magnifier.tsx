@@ -27,7 +27,7 @@ export function Magnifier({ photoUri, point, layout }: MagnifierProps): ReactEle
   // A transform leaves the image's layout unchanged, so the image is not decoded again during a drag.
   const transform = [{ translateX: DIAMETER / 2 - point.x * width }, { translateY: DIAMETER / 2 - point.y * height }];
   return (
-    <View aria-hidden style={[styles.lens, isPointOnLeft ? { right: MARGIN } : { left: MARGIN }]}>
+    <View aria-hidden style={[styles.magnifier, isPointOnLeft ? { right: MARGIN } : { left: MARGIN }]}>
       <View style={{ width, height, transform }}>
         <FileImage uri={photoUri} />
       </View>
@@ -41,7 +41,7 @@ export function Magnifier({ photoUri, point, layout }: MagnifierProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  lens: {
+  magnifier: {
     position: 'absolute',
     top: MARGIN,
     width: DIAMETER,

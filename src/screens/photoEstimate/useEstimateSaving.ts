@@ -44,11 +44,14 @@ export function useEstimateSaving(
   const today = useToday();
   const [date, setDate] = useState(getPhotoDate(sideView.picked));
 
-  const replaced = measurements.find((measurement) => measurement.date === date);
-  const dateError = describeMeasurementDateError({ date, source: 'photo', pumpkin, replaced, today }, formatter);
+  const replacedMeasurement = measurements.find((measurement) => measurement.date === date);
+  const dateError = describeMeasurementDateError(
+    { date, source: 'photo', pumpkin, replacedMeasurement, today },
+    formatter,
+  );
 
   const saveAction = useAsyncAction(async () => {
-    if (hasLeftScreen() || !(await confirmReplacement(replaced, formatter))) return;
+    if (hasLeftScreen() || !(await confirmReplacement(replacedMeasurement, formatter))) return;
 
     const fields = { ...toTapeLengths(estimate), pumpkinId: pumpkin.id, date, confidence: estimate.confidence };
     const attachments = endView ? [sideView, endView] : [sideView];

@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { deleteUnreferencedFiles } from '@/lib/repositories/photoFiles';
 import { getPhotoDeletionVersion } from '@/lib/repositories/photoRepository';
 
-/** Deletes the files of deleted photos after each deletion, and at launch in case an earlier attempt was cut short. */
+/** Deletes the files of deleted photos after each deletion, and at launch in case an earlier run was interrupted. */
 export function usePhotoFileCleanup(): void {
   const database = useDatabase();
   const { photoStorage } = useServices();

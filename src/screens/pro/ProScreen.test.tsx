@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ApiError, createResponseError } from '@/lib/api/apiError';
 import { createFakeBilling } from '@dev/fakes/fakeBilling';
-import { refuseToken } from '@dev/fakes/fakeServer';
+import { rejectToken } from '@dev/fakes/fakeServer';
 import { buildPlant, buildPumpkin } from '@dev/testing/builders';
 import { grantPro } from '@dev/testing/grantPro';
 import { PRO_ENTITLEMENT } from '@dev/testing/proEntitlement';
@@ -30,7 +30,7 @@ async function renderFreeAccount({ url = '/pro', billing = createFakeBilling(), 
   return { billing, server };
 }
 
-const rejectWith = (error) => () => Promise.reject(error);
+const createRejectingHandler = (error) => () => Promise.reject(error);
 
 describe('the gate', () => {
   const proUrls = readdirSync('src/app/(pro)', { recursive: true })
@@ -91,7 +91,7 @@ describe('buying', () => {
   });
 
   it('leaves a purchase unfinished when its verification fails', async () => {
-    const routes = { 'POST /entitlement/verify': rejectWith(new ApiError('timeout', '')) };
+    const routes = { 'POST /entitlement/verify': createRejectingHandler(new ApiError('timeout', '')) };
     const { billing } = await renderFreeAccount({ routes });
 
     await pressControl('Unlock for life');
@@ -117,7 +117,9 @@ describe('buying', () => {
     ['purchase_revoked', /refunded that purchase/],
     ['internal_error', /could not confirm it yet/],
   ])('explains the verification error %s', async (code, expectedText) => {
-    await renderFreeAccount({ routes: { 'POST /entitlement/verify': rejectWith(createResponseError(422, code, '')) } });
+    await renderFreeAccount({
+      routes: { 'POST /entitlement/verify': createRejectingHandler(createResponseError(422, code, '')) },
+    });
 
     await pressControl('Unlock for life');
 
@@ -127,7 +129,7 @@ describe('buying', () => {
   it('says that the server has ended the session', async () => {
     const { server } = await renderFreeAccount();
 
-    server.setRoutes({ 'GET /entitlement': refuseToken, 'POST /auth/refresh': refuseToken });
+    server.setRoutes({ 'GET /entitlement': rejectToken, 'POST /auth/refresh': rejectToken });
 
     await pressControl('Unlock for life');
 
@@ -215,7 +217,10 @@ describe('at launch', () => {
 
   it.each([
     ['offline', { isOnline: false }],
-    ['after a server error', { routes: { 'GET /entitlement': rejectWith(createResponseError(500, 'internal', '')) } }],
+    [
+      'after a server error',
+      { routes: { 'GET /entitlement': createRejectingHandler(createResponseError(500, 'internal', '')) } },
+    ],
     ['behind a Wi-Fi login page', { routes: { 'GET /entitlement': () => '<html>' } }],
     ['after the session expired', { session: 'expired' }],
   ])('keeps cached Pro %s', async (_situation, options) => {

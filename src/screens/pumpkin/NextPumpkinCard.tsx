@@ -35,7 +35,7 @@ function NextPumpkinLink({ currentPumpkinId, seasonYear }: NextPumpkinCardProps)
   );
 }
 
-/** After a save, continues the grower's round with the next growing pumpkin that has no measurement today. */
+/** After a save, links to the next growing pumpkin that has no measurement today. */
 export function NextPumpkinCard(props: NextPumpkinCardProps): ReactElement | null {
   const { isJustMeasured } = useLocalSearchParams<{ isJustMeasured?: string }>();
   return isJustMeasured === 'true' ? <NextPumpkinLink {...props} /> : null;

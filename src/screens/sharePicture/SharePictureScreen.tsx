@@ -30,7 +30,7 @@ import { buildPictureText, type PictureText } from './pictureText';
 
 const LOADER_PROPS = { title: 'Share a picture', exitButton: 'close', skeleton: 'cards' } as const;
 /** Keeps the choice of photos in view on a short screen. */
-const MAX_WINDOW_HEIGHT_SHARE = 0.53;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.53;
 
 interface PictureEditorProps {
   pumpkin: Pumpkin;
@@ -68,7 +68,7 @@ function PictureEditor({ pumpkin, text, photos }: PictureEditorProps): ReactElem
     await sharing.shareImage({ uri, fileName: `${text.name}.jpg`, mimeType: 'image/jpeg' });
   }, 'Could not make the picture. Check that your phone has free space, then try again.');
 
-  const maxWidth = windowSize.height * MAX_WINDOW_HEIGHT_SHARE * PICTURE_ASPECT_RATIO;
+  const maxWidth = windowSize.height * MAX_WINDOW_HEIGHT_FRACTION * PICTURE_ASPECT_RATIO;
   const description = joinDetails([text.name, text.day, `${text.weight} ${text.weightCaption}`, ...text.facts]);
   return (
     <ScrollBody

@@ -48,14 +48,14 @@ export function createDateReader({ cells, statedOrder, answers, onQuestion }: Da
 
   return function readDate(text, rowYear) {
     const cell = cellsByText.get(text);
-    if (!cell) return { problem: `${quoteCell(text)} is not a calendar date. Write it like 2026-08-25.` };
+    if (!cell) return { errorMessage: `${quoteCell(text)} is not a calendar date. Write it like 2026-08-25.` };
     const date = datesByText.get(text);
-    if (!date) return { problem: `The date ${quoteCell(text)} could have the day or the month first.` };
+    if (!date) return { errorMessage: `The date ${quoteCell(text)} could have the day or the month first.` };
     if (cell.hasYear) return { value: date };
 
     const year = resolveYear(date, rowYear);
-    if (year === null) return { problem: `The date ${quoteCell(text)} has no year.` };
+    if (year === null) return { errorMessage: `The date ${quoteCell(text)} has no year.` };
     const dateInYear = buildDate(String(year), getMonthText(date), date.slice(8));
-    return dateInYear ? { value: dateInYear } : { problem: `${quoteCell(text)} is not a date in ${year}.` };
+    return dateInYear ? { value: dateInYear } : { errorMessage: `${quoteCell(text)} is not a date in ${year}.` };
   };
 }

@@ -19,8 +19,8 @@ export interface CsvColumn {
 
 export interface Layout {
   columnIndexes: ColumnIndexes;
-  /** The roles that the headers do not settle, whether or not the grower has answered. */
-  openRoles: SelectableRole[];
+  /** The roles that the headers do not determine, whether or not the grower has answered. */
+  unresolvedRoles: SelectableRole[];
   /** The columns with values that the headers give no role. */
   unnamedColumns: CsvColumn[];
   headerUnits: Record<TapeDimension, FileUnit | null>;
@@ -72,16 +72,16 @@ export function resolveLayout(table: Table, answers: CsvAnswers): Layout {
   const unnamedColumns = filledColumns.filter(({ index }) => !Object.values(columnIndexes).includes(index));
   const isPumpkinPal = PUMPKINPAL_HEADER_NAMES.every((name) => headers.some((header) => header.name === name));
 
-  const openRoles: SelectableRole[] = REQUIRED_ROLES.filter((role) => columnIndexes[role] === undefined);
+  const unresolvedRoles: SelectableRole[] = REQUIRED_ROLES.filter((role) => columnIndexes[role] === undefined);
   const hasNameCandidate = !isPumpkinPal && unnamedColumns.some(isTextColumn);
-  if (columnIndexes.pumpkinLabel === undefined && hasNameCandidate) openRoles.push('pumpkinLabel');
-  for (const role of openRoles) {
+  if (columnIndexes.pumpkinLabel === undefined && hasNameCandidate) unresolvedRoles.push('pumpkinLabel');
+  for (const role of unresolvedRoles) {
     columnIndexes[role] = answers.columnIndexes?.[role] ?? undefined;
   }
 
   return {
     columnIndexes,
-    openRoles,
+    unresolvedRoles,
     unnamedColumns,
     headerUnits: getHeaderUnits(headers, columnIndexes),
     statedDateOrder: isPumpkinPal ? 'monthFirst' : (headers[columnIndexes.date ?? -1]?.dateOrder ?? null),

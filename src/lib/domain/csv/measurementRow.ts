@@ -9,7 +9,7 @@ import type { LocalDate } from '@/lib/domain/records';
 import { getNameKey, quoteCell, readName } from './cellText';
 import type { DateReader } from './dateReader';
 import { getCell, type Layout } from './layout';
-import { describeDateProblem } from './messages';
+import { describeDateError } from './messages';
 import { readLengths, type LengthContext } from './rowLengths';
 import type { TableRow } from './table';
 import type { CellResult, MeasurementRow } from './types';
@@ -25,7 +25,7 @@ export interface RowContext extends LengthContext {
 
 type PumpkinIdentity = Pick<MeasurementRow, 'pumpkinKey' | 'pumpkinId' | 'pumpkinLabel' | 'plantName' | 'seasonYear'>;
 
-function findNameProblem(name: string, subject: 'pumpkin' | 'plant', maxLength: number): string | null {
+function describeNameError(name: string, subject: 'pumpkin' | 'plant', maxLength: number): string | null {
   if (name.includes(REPLACEMENT_CHARACTER)) {
     return `The ${subject} name ${quoteCell(name)} has unreadable letters. Save the file as “CSV UTF-8”.`;
   }
@@ -37,12 +37,12 @@ function readIdentity(row: TableRow, layout: Layout): CellResult<PumpkinIdentity
   const label = readName(getCell(row, layout, 'pumpkinLabel'));
   const plantName = readName(getCell(row, layout, 'plantName'));
   if (label === '' && layout.columnIndexes.pumpkinLabel !== undefined) {
-    return { problem: 'The pumpkin name is missing.' };
+    return { errorMessage: 'The pumpkin name is missing.' };
   }
-  const problem =
-    findNameProblem(label, 'pumpkin', MAX_PUMPKIN_LABEL_LENGTH) ??
-    findNameProblem(plantName, 'plant', MAX_PLANT_NAME_LENGTH);
-  if (problem) return { problem };
+  const errorMessage =
+    describeNameError(label, 'pumpkin', MAX_PUMPKIN_LABEL_LENGTH) ??
+    describeNameError(plantName, 'plant', MAX_PLANT_NAME_LENGTH);
+  if (errorMessage) return { errorMessage };
 
   const idText = getCell(row, layout, 'pumpkinId').toLowerCase();
   const year = parseGroupedNumber(getCell(row, layout, 'seasonYear')) ?? NaN;
@@ -77,20 +77,20 @@ function readPollinationDate(
 
 export function readMeasurementRow(row: TableRow, context: RowContext): CellResult<MeasurementRow> {
   const { layout, readDate, today } = context;
-  if (getCell(row, layout, 'date') === '') return { problem: 'The date is missing.' };
+  if (getCell(row, layout, 'date') === '') return { errorMessage: 'The date is missing.' };
   const identity = readIdentity(row, layout);
-  if ('problem' in identity) return identity;
+  if ('errorMessage' in identity) return identity;
 
   // Both are read before either fails, so that the preview can ask its questions together.
   const date = readDate(getCell(row, layout, 'date'), identity.value.seasonYear);
   const lengths = readLengths(row, context);
-  if ('problem' in date) return date;
-  if ('problem' in lengths) return lengths;
+  if ('errorMessage' in date) return date;
+  if ('errorMessage' in lengths) return lengths;
 
   const { seasonYear } = identity.value;
   const pollinationDate = readPollinationDate(row, context, { date: date.value, seasonYear });
-  const problem = describeDateProblem(date.value, pollinationDate, today);
-  if (problem) return { problem };
+  const errorMessage = describeDateError(date.value, pollinationDate, today);
+  if (errorMessage) return { errorMessage };
 
   return {
     value: {

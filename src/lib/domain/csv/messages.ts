@@ -1,4 +1,4 @@
-import { findMeasurementDateProblem } from '@/lib/domain/measurementRules';
+import { findDateViolation } from '@/lib/domain/measurementRules';
 import type { LocalDate } from '@/lib/domain/records';
 
 import type { SelectableRole } from './types';
@@ -11,13 +11,9 @@ export const ROLE_NAMES: Record<SelectableRole, string> = {
   pumpkinLabel: 'pumpkin name',
 };
 
-export function describeDateProblem(
-  date: LocalDate,
-  pollinationDate: LocalDate | null,
-  today: LocalDate,
-): string | null {
-  const problem = findMeasurementDateProblem(date, { pollinationDate }, today);
-  if (problem === 'inFuture') return `The date ${date} is in the future.`;
-  if (problem === 'beforePollination') return `The date ${date} is before pollination on ${pollinationDate}.`;
+export function describeDateError(date: LocalDate, pollinationDate: LocalDate | null, today: LocalDate): string | null {
+  const violation = findDateViolation(date, { pollinationDate }, today);
+  if (violation === 'inFuture') return `The date ${date} is in the future.`;
+  if (violation === 'beforePollination') return `The date ${date} is before pollination on ${pollinationDate}.`;
   return null;
 }

@@ -20,33 +20,33 @@ function readLengthIn(row: TableRow, dimension: TapeDimension, context: LengthCo
   const { layout, answers, onQuestion } = context;
   const name = ROLE_NAMES[dimension];
   const text = getCell(row, layout, dimension);
-  if (text === '') return { problem: `The ${name} is missing.` };
+  if (text === '') return { errorMessage: `The ${name} is missing.` };
   const cell = parseLengthCell(text);
-  if (!cell) return { problem: `The ${name} is ${quoteCell(text)}, which is not a length.` };
+  if (!cell) return { errorMessage: `The ${name} is ${quoteCell(text)}, which is not a length.` };
 
   const rowUnit = parseUnit(getCell(row, layout, 'unit'));
   const headerUnit = layout.headerUnits[dimension];
   if (rowUnit && headerUnit && rowUnit !== headerUnit) {
-    return { problem: `The unit is “${rowUnit}” in this row, but “${headerUnit}” in the header.` };
+    return { errorMessage: `The unit is “${rowUnit}” in this row, but “${headerUnit}” in the header.` };
   }
   const fileUnit = cell.unit ?? rowUnit ?? headerUnit;
   if (!fileUnit) onQuestion({ topic: 'lengthUnit' });
   const unit = fileUnit ?? answers.lengthUnit;
-  if (!unit) return { problem: 'The file does not give the unit: the lengths could be inches or cm.' };
+  if (!unit) return { errorMessage: 'The file does not give the unit: the lengths could be inches or cm.' };
 
   const lengthIn = convertFileLengthToInches(cell.length, unit);
   if (isLengthInRange(lengthIn)) return { value: lengthIn };
   return {
-    problem: `The ${name} of ${cell.length} ${unit} is outside the range of ${MIN_LENGTH_IN} to ${MAX_LENGTH_IN} inches.`,
+    errorMessage: `The ${name} of ${cell.length} ${unit} is outside the range of ${MIN_LENGTH_IN} to ${MAX_LENGTH_IN} inches.`,
   };
 }
 
 export function readLengths(row: TableRow, context: LengthContext): CellResult<TapeLengths> {
   const ccIn = readLengthIn(row, 'ccIn', context);
-  if ('problem' in ccIn) return ccIn;
+  if ('errorMessage' in ccIn) return ccIn;
   const ssIn = readLengthIn(row, 'ssIn', context);
-  if ('problem' in ssIn) return ssIn;
+  if ('errorMessage' in ssIn) return ssIn;
   const stIn = readLengthIn(row, 'stIn', context);
-  if ('problem' in stIn) return stIn;
+  if ('errorMessage' in stIn) return stIn;
   return { value: { ccIn: ccIn.value, ssIn: ssIn.value, stIn: stIn.value } };
 }

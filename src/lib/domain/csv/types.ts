@@ -5,17 +5,17 @@ import type { LocalDate, MeasurementSource } from '@/lib/domain/records';
 
 import type { DateCell, DateOrder } from './dateCells';
 
-/** The columns that the grower can point out when no header names them. */
+/** The columns that the grower can select when no header names them. */
 export type SelectableRole = 'date' | TapeDimension | 'pumpkinLabel';
 
-/** Something that the file leaves open. */
+/** An ambiguity in the file. */
 export type CsvQuestion =
   | { topic: 'dateOrder'; example: DateCell }
   | { topic: 'year' }
   | { topic: 'lengthUnit' }
   | { topic: 'column'; role: SelectableRole };
 
-/** An answer applies only where the file leaves the matter open. */
+/** An answer applies only where the file is ambiguous. */
 export interface CsvAnswers {
   dateOrder?: DateOrder;
   lengthUnit?: LengthUnit;
@@ -49,5 +49,5 @@ export interface RowError {
   message: string;
 }
 
-/** `problem` is a sentence for the grower. */
-export type CellResult<Value> = { value: Value } | { problem: string };
+/** errorMessage is a sentence for the grower. */
+export type CellResult<Value> = { value: Value } | { errorMessage: string };
