@@ -13,6 +13,8 @@ const CATALOGUE_SHARE = 0.9;
 /** The best guess is an answer only if it reaches this likelihood and leads the second by this factor. */
 const MIN_ANSWER_LIKELIHOOD = 0.3;
 const MIN_ANSWER_LEAD = 1.5;
+/** A false "Looks healthy" stops the grower from looking further, so it must outweigh all problems together. */
+const MIN_HEALTHY_LIKELIHOOD = CATALOGUE_SHARE / 2;
 
 const PHOTO_ADVICE =
   'Photograph one affected leaf in even light so that it fills the frame, then its underside and a second leaf.';
@@ -77,7 +79,8 @@ function rankCandidates(photoEvidence: LeafPrediction | null, symptomScores: Map
 function decideOutcome(best: Candidate, second: Candidate | undefined): DiagnosisResult['outcome'] {
   const minLikelihood = Math.max(MIN_ANSWER_LIKELIHOOD, MIN_ANSWER_LEAD * (second?.likelihood ?? 0));
   if (best.likelihood < minLikelihood) return 'uncertain';
-  return best.entry.id === 'healthy' ? 'healthy' : 'likely';
+  if (best.entry.id !== 'healthy') return 'likely';
+  return best.likelihood >= MIN_HEALTHY_LIKELIHOOD ? 'healthy' : 'uncertain';
 }
 
 function formatDiagnosis({ entry, likelihood }: Candidate): Diagnosis {

@@ -15,7 +15,7 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   // In "pumpkin leaves", the first word names the crop, not the fruit.
   [/\bpumpkin (?=plant|vine|lea[fv]|seedling|flower)/g, ''],
   // The garden, not a patch on a leaf.
-  [/\b(?:pumpkin|my|our|in the) patch\b/g, 'garden'],
+  [/\b(?:pumpkin|my|our|the) patch\b/g, 'garden'],
   // Soil amendments, not pests.
   [/\b(?:worm (?:castings?|tea)|egg shells?)\b/g, ''],
   // Any other "PM" is growers' abbreviation of powdery mildew.
@@ -44,7 +44,8 @@ function tokenizeSentence(sentence: string): Token[] {
   const tokens: Token[] = [];
   let lastNegatedIndex = -1;
   for (const [index, word] of words.entries()) {
-    const isClauseEnd = CONJUNCTIONS.has(word) || (word === ',' && !continuesList(words.slice(index + 1)));
+    const nextWords = words.slice(index + 1, index + 1 + MAX_NEGATED_WORD_COUNT);
+    const isClauseEnd = CONJUNCTIONS.has(word) || (word === ',' && !continuesList(nextWords));
     if (isClauseEnd) lastNegatedIndex = -1;
     if (NEGATORS.has(word)) lastNegatedIndex = index + MAX_NEGATED_WORD_COUNT;
     if (word === ',') continue;
