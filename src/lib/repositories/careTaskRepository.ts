@@ -10,7 +10,7 @@ import type { Recurrence } from '@/lib/domain/recurrence';
 import { resolveOccurrenceFields } from '@/lib/domain/taskOccurrences';
 import { getDatePart } from '@/lib/domain/wallClock';
 
-import { getRecord, listIds, listRecords } from './recordStorage';
+import { getRecord, getRequiredRecord, listIds, listRecords } from './recordStorage';
 import { deleteRecords, saveRecords } from './recordWrites';
 
 export type CareTaskFields = Recurrence & Pick<CareTask, 'type' | 'plantId' | 'reminder' | 'note'>;
@@ -48,12 +48,6 @@ export async function getCarePlan(database: Database, fromDate: LocalDate, toDat
   return { records, plantNamesById: Object.fromEntries(linkedPlants.map(({ id, name }) => [id, name])) };
 }
 
-async function getExistingTask(transaction: Database, taskId: string): Promise<CareTask> {
-  const task = await getRecord(transaction, 'careTask', taskId);
-  if (!task) throw new Error(`careTask ${taskId} does not exist`);
-  return task;
-}
-
 function getStoredOccurrence(transaction: Database, seriesId: string, date: LocalDate): Promise<CareTask | null> {
   return getRecord(transaction, 'careTask', getOccurrenceId(seriesId, date));
 }
@@ -77,7 +71,7 @@ async function changeOccurrence(
   applyChange: (fields: CareTask) => CareTask,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const task = await getExistingTask(transaction, taskId);
+    const task = await getRequiredRecord(transaction, 'careTask', taskId);
     const stored = await getStoredOccurrence(transaction, taskId, date);
     const fields = applyChange(resolveOccurrenceFields(task, date, stored));
     const differsFromSeries = fields.doneAt !== null || fields.isSkipped || fields.note !== task.note;
@@ -102,7 +96,7 @@ export function setOccurrenceNote(database: Database, taskId: string, date: Loca
 /** Skips one date of a series, or deletes a single task. */
 export async function deleteOccurrence(database: Database, taskId: string, date: LocalDate): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const task = await getExistingTask(transaction, taskId);
+    const task = await getRequiredRecord(transaction, 'careTask', taskId);
     if (task.repeat !== 'none') {
       await changeOccurrence(transaction, taskId, date, (fields) => ({ ...fields, isSkipped: true, doneAt: null }));
       return;
@@ -134,7 +128,7 @@ export function createTask(database: Database, id: string, fields: CareTaskField
 export async function updateTask(database: Database, taskId: string, changes: Partial<CareTaskFields>): Promise<void> {
   if (Object.keys(changes).length === 0) return;
   await database.runTransaction(async (transaction) => {
-    const previousTask = await getExistingTask(transaction, taskId);
+    const previousTask = await getRequiredRecord(transaction, 'careTask', taskId);
     const task = { ...previousTask, ...changes };
     if (task.repeat === 'none') {
       await deleteUndoneOccurrences(transaction, taskId);

@@ -9,7 +9,7 @@ import { MAX_ATTACHED_PHOTO_COUNT } from '@/lib/domain/limits';
 import { assertValidMeasurement } from '@/lib/domain/measurementRules';
 import { MEASUREMENT_SOURCES, type LocalDate, type Measurement, type StoredRecord } from '@/lib/domain/records';
 
-import { getRecord, listRecords } from './recordStorage';
+import { getRequiredRecord, listRecords } from './recordStorage';
 import { deleteRecords, saveRecords } from './recordWrites';
 
 export type MeasurementFields = Omit<Measurement, keyof StoredRecord>;
@@ -58,8 +58,7 @@ async function findMeasurementOnDate(
  */
 export async function saveMeasurement(database: Database, fields: MeasurementFields, editedId?: string): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const pumpkin = await getRecord(transaction, 'pumpkin', fields.pumpkinId);
-    if (!pumpkin) throw new Error(`pumpkin ${fields.pumpkinId} does not exist`);
+    const pumpkin = await getRequiredRecord(transaction, 'pumpkin', fields.pumpkinId);
     assertValidMeasurement(fields, pumpkin, toLocalDate(new Date()));
 
     const sameDateMeasurement = await findMeasurementOnDate(transaction, pumpkin.id, fields.date);

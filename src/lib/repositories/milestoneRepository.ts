@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
-import { milestones, pumpkins } from '@/lib/db/recordTables';
+import { milestones } from '@/lib/db/recordTables';
 import { isWithinBounds, type LinkedDate } from '@/lib/domain/linkedDate';
 import type { DraftWithAttachments } from '@/lib/domain/photos';
 import type { Milestone, Plant, Pumpkin } from '@/lib/domain/records';
@@ -10,6 +10,7 @@ import type { PhotoStorage } from '@/lib/platform/photoStorage';
 
 import { saveWithAttachments } from './photoFiles';
 import { includePhotos, setPhotoOwner, type WithPhotos } from './photoRepository';
+import { listPlantPumpkins } from './pumpkinRepository';
 import { getRecord, listRecords } from './recordStorage';
 import { saveRecords, updateRecord } from './recordWrites';
 
@@ -24,7 +25,7 @@ async function getTimelineSource(database: Database, plantId: string): Promise<T
   if (!plant) return null;
   return {
     plant,
-    pumpkins: await listRecords(database, 'pumpkin', eq(pumpkins.plantId, plantId)),
+    pumpkins: await listPlantPumpkins(database, plantId),
     milestones: await listRecords(database, 'milestone', eq(milestones.plantId, plantId)),
   };
 }

@@ -3,7 +3,7 @@ import { and, count, desc, eq, isNull, max } from 'drizzle-orm';
 
 import { isInList } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
-import { photos, pumpkins } from '@/lib/db/recordTables';
+import { photos } from '@/lib/db/recordTables';
 import { tombstones } from '@/lib/db/syncTables';
 import { addEstimate } from '@/lib/domain/estimate';
 import type { PhotoOwner } from '@/lib/domain/photos';
@@ -11,6 +11,7 @@ import type { MeasuredPumpkin } from '@/lib/domain/photoSubject';
 import type { Photo, Plant } from '@/lib/domain/records';
 
 import { listMeasurements } from './measurementRepository';
+import { listPlantPumpkins } from './pumpkinRepository';
 import { getRecord, listIds, listRecords } from './recordStorage';
 import { deleteRecords, saveRecords } from './recordWrites';
 
@@ -64,7 +65,7 @@ async function listMeasuredPumpkins(
   plantId: string,
   formulaId: FormulaId,
 ): Promise<MeasuredPumpkin[]> {
-  const plantPumpkins = await listRecords(database, 'pumpkin', eq(pumpkins.plantId, plantId));
+  const plantPumpkins = await listPlantPumpkins(database, plantId);
   return Promise.all(
     plantPumpkins.map(async (pumpkin) => {
       const measurements = await listMeasurements(database, pumpkin.id);

@@ -17,6 +17,10 @@ export interface PumpkinHistory {
   measurements: EstimatedMeasurement[];
 }
 
+export function listPlantPumpkins(database: Database, plantId: string): Promise<Pumpkin[]> {
+  return listRecords(database, 'pumpkin', eq(pumpkins.plantId, plantId));
+}
+
 export async function listPumpkinSummaries(
   database: Database,
   condition: SQL | undefined,

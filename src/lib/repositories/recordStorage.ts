@@ -48,6 +48,16 @@ export async function getRecord<Type extends EntityType>(
   return record ?? null;
 }
 
+export async function getRequiredRecord<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+  id: string,
+): Promise<RecordByEntityType[Type]> {
+  const record = await getRecord(database, entityType, id);
+  if (!record) throw new Error(`${entityType} ${id} does not exist`);
+  return record;
+}
+
 /** Returns the timestamps of each known id, whether its record is live or deleted. */
 export async function getVersionsById(
   database: Database,

@@ -3,7 +3,7 @@ import type { Database } from '@/lib/db/database';
 import { pendingChanges, syncState } from '@/lib/db/syncTables';
 import type { Draft, EntityType, RecordByEntityType, StoredRecord } from '@/lib/domain/records';
 
-import { getRecord, getVersionsById, listIds, storeRecords, storeTombstones } from './recordStorage';
+import { getRequiredRecord, getVersionsById, listIds, storeRecords, storeTombstones } from './recordStorage';
 
 // Every local edit goes through this file, which stamps it and queues it for sync in the same transaction.
 
@@ -59,8 +59,7 @@ export async function updateRecord<Type extends EntityType>(
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
   await database.runTransaction(async (transaction) => {
-    const record = await getRecord(transaction, entityType, id);
-    if (!record) throw new Error(`${entityType} ${id} does not exist`);
+    const record = await getRequiredRecord(transaction, entityType, id);
     await saveRecords(transaction, entityType, [{ ...record, ...changes }]);
   });
 }

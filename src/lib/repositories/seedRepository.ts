@@ -6,7 +6,7 @@ import { clampNumber } from '@/lib/domain/numbers';
 import type { Seed } from '@/lib/domain/records';
 import { sortSeeds } from '@/lib/domain/seeds';
 
-import { getRecord, listRecords } from './recordStorage';
+import { getRequiredRecord, listRecords } from './recordStorage';
 import { updateRecord } from './recordWrites';
 
 /** The id follows from the pumpkin, so that saving its seeds twice gives one record. */
@@ -21,8 +21,7 @@ export async function listSeeds(database: Database): Promise<Seed[]> {
 /** Reads and writes in one transaction, so that each of several quick taps counts. */
 export async function changeSeedQuantity(database: Database, seedId: string, change: number): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const seed = await getRecord(transaction, 'seed', seedId);
-    if (!seed) throw new Error(`seed ${seedId} does not exist`);
+    const seed = await getRequiredRecord(transaction, 'seed', seedId);
     const quantity = clampNumber(seed.quantity + change, 0, MAX_SEED_QUANTITY);
     await updateRecord(transaction, 'seed', seedId, { quantity });
   });

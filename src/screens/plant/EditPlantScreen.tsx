@@ -11,7 +11,7 @@ import { useRecord } from '@/hooks/useRecord';
 import type { Plant } from '@/lib/domain/records';
 import { countPlantDependents, deleteWithDependents } from '@/lib/repositories/deleteCascade';
 import { updateWithMilestones } from '@/lib/repositories/milestoneRepository';
-import { listRecords } from '@/lib/repositories/recordStorage';
+import { listPlantPumpkins } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
 import { useWithdrawalWarnings } from '@/screens/leaderboard/useWithdrawalWarnings';
 import { selectSeason } from '@/stores/seasonStore';
@@ -42,7 +42,7 @@ function EditPlantForm({ plant }: { plant: Plant }): ReactElement {
 
   async function deletePlant(): Promise<void> {
     const counts = await countPlantDependents(database, plant.id);
-    const pumpkins = (await listRecords(database, 'pumpkin')).filter(({ plantId }) => plantId === plant.id);
+    const pumpkins = await listPlantPumpkins(database, plant.id);
     const consequences = [
       describeDeletion(pumpkins),
       'Its tasks, journal entries and expenses stay, for the whole patch.',
