@@ -1,3 +1,4 @@
+import { calculateNextUpdatedAt } from '@/lib/domain/recordVersion';
 import { DEFAULT_FORMULA_ID, type FormulaId } from '@common/weightFormula';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
@@ -7,7 +8,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { LengthUnit } from '@/lib/domain/length';
 import type { UnitSystem } from '@/lib/domain/weight';
-import type { SettingsReplica, SettingsVersion, SyncedSettings } from '@/lib/sync/settingsRecord';
+import { pickSyncedSettings, type SettingsReplica, type SettingsVersion } from '@/lib/sync/settingsRecord';
 
 import { useSyncStatusStore } from './syncStatusStore';
 
@@ -55,14 +56,9 @@ export const useSettingsStore = create<SettingsState>()(
   }),
 );
 
-function pickSyncedSettings({ units, lengthUnit, defaultSeason, displayName, formulaId }: Settings): SyncedSettings {
-  return { units, lengthUnit, defaultSeason, displayName, formulaId };
-}
-
 function createPendingVersion(previous: SettingsVersion | null): SettingsVersion {
   const nowMs = Date.now() + useSyncStatusStore.getState().clockOffsetMs;
-  const updatedAtMs = previous ? Math.max(nowMs, Date.parse(previous.updatedAt) + 1) : nowMs;
-  return { updatedAt: new Date(updatedAtMs).toISOString(), status: 'pending' };
+  return { updatedAt: calculateNextUpdatedAt(nowMs, previous?.updatedAt), status: 'pending' };
 }
 
 /** Queues the settings record for sync when one of its fields changes. */

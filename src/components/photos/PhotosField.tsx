@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useRecord } from '@/hooks/useRecord';
 import { MAX_ATTACHED_PHOTO_COUNT } from '@/lib/domain/limits';
-import type { PhotoAttachment } from '@/lib/domain/photos';
+import { createAttachments, type PhotoAttachment } from '@/lib/domain/photos';
 import type { PickContext } from '@/stores/pickContextStorage';
 import { RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
@@ -53,7 +53,7 @@ export function PhotosField({
 
   async function addPhotos(): Promise<void> {
     const photos = await pickPhotos({ maxCount: maxCount - attachments.length, context });
-    if (photos.length > 0) onChange([...attachments, ...photos.map((picked) => ({ id: randomUUID(), picked }))]);
+    if (photos.length > 0) onChange([...attachments, ...createAttachments(photos, randomUUID)]);
   }
 
   if (isCompact && attachments.length === 0) {

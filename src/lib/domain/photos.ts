@@ -39,6 +39,21 @@ export type DraftWithAttachments<Entity extends StoredRecord> = Omit<Draft<Entit
 /** The plant and the pumpkin in whose galleries a photo appears, and with which it is deleted. */
 export type PhotoOwner = Pick<Photo, 'plantId' | 'pumpkinId'>;
 
+type SyncedPhoto = Omit<Photo, 'localUri' | 'uploadState'>;
+
+export function omitDeviceFields({ localUri, uploadState, ...syncedFields }: Photo): SyncedPhoto {
+  return syncedFields;
+}
+
+/** Adds the device fields of a photo whose file is not on this device. */
+export function toPhotoWithoutFile(photo: SyncedPhoto): Photo {
+  return { ...photo, localUri: null, uploadState: photo.remoteKey === null ? 'pending' : 'uploaded' };
+}
+
+export function createAttachments(pickedPhotos: PickedPhoto[], createId: () => string): PhotoAttachment[] {
+  return pickedPhotos.map((picked) => ({ id: createId(), picked }));
+}
+
 export function toAttachments(photoIds: string[]): PhotoAttachment[] {
   return photoIds.map((id) => ({ id, picked: null }));
 }

@@ -2,6 +2,7 @@ import { replaceRows } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { pendingChanges, syncState } from '@/lib/db/syncTables';
 import type { Draft, EntityType, RecordByEntityType, StoredRecord } from '@/lib/domain/records';
+import { calculateNextUpdatedAt } from '@/lib/domain/recordVersion';
 
 import { getRequiredRecord, getVersionsById, listIds, storeRecords, storeTombstones } from './recordStorage';
 
@@ -29,9 +30,7 @@ async function stampAndQueueChanges(
   const records = drafts.map((draft) => {
     const previous = previousVersions.get(draft.id);
     if (!previous) return { ...draft, createdAt: now, updatedAt: now };
-    // updatedAt must exceed the previous version's, or last-write-wins would discard this edit.
-    const updatedAtMs = Math.max(nowMs, Date.parse(previous.updatedAt) + 1);
-    return { ...draft, createdAt: previous.createdAt, updatedAt: new Date(updatedAtMs).toISOString() };
+    return { ...draft, createdAt: previous.createdAt, updatedAt: calculateNextUpdatedAt(nowMs, previous.updatedAt) };
   });
 
   await queueChanges(transaction, entityType, records);

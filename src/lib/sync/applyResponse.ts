@@ -2,6 +2,7 @@ import type { PhotoRecord, RejectedChange, SyncRecord } from '@/lib/api/generate
 import { isInList } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { photos } from '@/lib/db/recordTables';
+import { toPhotoWithoutFile } from '@/lib/domain/photos';
 import type { Photo } from '@/lib/domain/records';
 import { ENTITY_TYPES, listIds, listRecords, storeRecords, storeTombstones } from '@/lib/repositories/recordStorage';
 import { dequeueChanges, getQueuedVersions, markChangeRejected } from '@/lib/repositories/syncRepository';
@@ -32,7 +33,7 @@ async function addDeviceFields(transaction: Database, records: PhotoRecord[]): P
   return records.map((record) => {
     const localPhoto = localPhotosById.get(record.id);
     if (localPhoto?.localUri) return { ...record, localUri: localPhoto.localUri, uploadState: localPhoto.uploadState };
-    return { ...record, localUri: null, uploadState: record.remoteKey === null ? 'pending' : 'uploaded' };
+    return toPhotoWithoutFile(record);
   });
 }
 

@@ -1,4 +1,5 @@
 import type { SyncRecord } from '@/lib/api/generated/types.gen';
+import { omitDeviceFields } from '@/lib/domain/photos';
 import { listPendingChanges, markChangeRejected, type LocalChange } from '@/lib/repositories/syncRepository';
 
 import { getPendingSettings } from './settingsRecord';
@@ -16,8 +17,7 @@ export interface PushBatch {
 
 function toWireRecord(change: LocalChange, ownerId: string): SyncRecord {
   if (change.deleted || change.entityType !== 'photo') return { ...change, ownerId };
-  const { localUri, uploadState, ...syncedFields } = change;
-  return { ...syncedFields, ownerId };
+  return { ...omitDeviceFields(change), entityType: 'photo', deleted: false, ownerId };
 }
 
 export async function readPushBatch({ database, settings, ownerId }: SyncContext): Promise<PushBatch> {

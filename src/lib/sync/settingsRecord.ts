@@ -9,7 +9,7 @@ const SETTINGS_RECORD_ID = '00000000-0000-4000-8000-000000000001';
 /** Loses to any settings that the account already has. */
 const OLDEST_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
-const syncedSettingsSchema = zSettingsRecord.pick({
+export const syncedSettingsSchema = zSettingsRecord.pick({
   units: true,
   lengthUnit: true,
   defaultSeason: true,
@@ -30,6 +30,12 @@ export interface SettingsReplica {
   /** Null until the grower changes a setting or the account's settings arrive. */
   getVersion(): SettingsVersion | null;
   saveVersion(version: SettingsVersion, fields?: SyncedSettings): Promise<void>;
+}
+
+/** Drops the fields of `settings` that stay on the device. */
+export function pickSyncedSettings(settings: SyncedSettings): SyncedSettings {
+  const { units, lengthUnit, defaultSeason, displayName, formulaId } = settings;
+  return { units, lengthUnit, defaultSeason, displayName, formulaId };
 }
 
 export function getPendingSettings(settings: SettingsReplica, ownerId: string): SettingsRecord | null {

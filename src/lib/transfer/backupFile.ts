@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
+import { omitDeviceFields } from '@/lib/domain/photos';
 import type { EntityType, RecordByEntityType, Timestamp } from '@/lib/domain/records';
 import type { RecordLists } from '@/lib/repositories/allRecords';
 import { ENTITY_TYPES } from '@/lib/repositories/recordStorage';
+import { pickSyncedSettings, type SyncedSettings } from '@/lib/sync/settingsRecord';
 
-import { backupSettingsSchema, parseBackupRecord, type BackupSettings } from './backupRecords';
+import { backupSettingsSchema, parseBackupRecord } from './backupRecords';
 
 const FORMAT_NAME = 'overtop-backup';
 /** Raise it for any change that an older app would import wrongly, and keep reading every earlier version. */
@@ -33,20 +35,19 @@ export interface BackupError extends Pick<BackupEntry, 'entityType' | 'recordNum
 export interface Backup {
   exportedAt: Timestamp;
   /** Null if the file's settings are invalid. */
-  settings: BackupSettings | null;
+  settings: SyncedSettings | null;
   /** Plants come before pumpkins, and pumpkins before the rest. */
   entries: BackupEntry[];
   errors: BackupError[];
 }
 
-export function serializeBackup(records: RecordLists, settings: BackupSettings, exportedAt: Timestamp): string {
-  const { units, lengthUnit, defaultSeason, displayName, formulaId } = settings;
+export function serializeBackup(records: RecordLists, settings: SyncedSettings, exportedAt: Timestamp): string {
   return JSON.stringify({
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
     exportedAt,
-    settings: { units, lengthUnit, defaultSeason, displayName, formulaId },
-    records: { ...records, photo: records.photo.map(({ localUri, uploadState, ...syncedFields }) => syncedFields) },
+    settings: pickSyncedSettings(settings),
+    records: { ...records, photo: records.photo.map(omitDeviceFields) },
   });
 }
 

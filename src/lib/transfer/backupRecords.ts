@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
 import * as schemas from '@/lib/api/generated/zod.gen';
+import { toPhotoWithoutFile } from '@/lib/domain/photos';
 import type { EntityType, RecordByEntityType } from '@/lib/domain/records';
 import { removeUnstorableCharacters } from '@/lib/domain/storableText';
 import { getMeasurementId } from '@/lib/repositories/measurementRepository';
+import { syncedSettingsSchema } from '@/lib/sync/settingsRecord';
 
 const SYNC_ONLY_FIELDS = { entityType: true, ownerId: true, deleted: true } as const;
 const timestampSchema = z.iso.datetime().max(35);
@@ -34,19 +36,15 @@ const RECORD_SCHEMAS: { [Type in EntityType]: z.ZodType<RecordByEntityType[Type]
       ...TIMESTAMP_FIELDS,
       takenAt: schemas.zPhotoRecord.shape.takenAt.pipe(z.iso.datetime({ local: true, offset: true })),
     })
-    .transform((photo): RecordByEntityType['photo'] => {
-      return { ...photo, localUri: null, uploadState: photo.remoteKey === null ? 'pending' : 'uploaded' };
-    }),
+    .transform(toPhotoWithoutFile),
   expense: schemas.zExpenseRecord.omit(SYNC_ONLY_FIELDS).extend(TIMESTAMP_FIELDS),
   seed: schemas.zSeedRecord.omit(SYNC_ONLY_FIELDS).extend(TIMESTAMP_FIELDS),
   competition: schemas.zCompetitionRecord.omit(SYNC_ONLY_FIELDS).extend(TIMESTAMP_FIELDS),
 };
 
-export const backupSettingsSchema = schemas.zSettingsRecord
-  .pick({ units: true, lengthUnit: true, defaultSeason: true, displayName: true, formulaId: true })
-  .refine((settings) => isSyncableValue('displayName', settings.displayName));
-
-export type BackupSettings = z.infer<typeof backupSettingsSchema>;
+export const backupSettingsSchema = syncedSettingsSchema.refine((settings) =>
+  isSyncableValue('displayName', settings.displayName),
+);
 
 /** The server's rules for strings that OpenAPI cannot express, and that the generated schemas therefore lack. */
 function isSyncableValue(fieldName: string, value: unknown): boolean {

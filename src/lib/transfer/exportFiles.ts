@@ -6,9 +6,9 @@ import type { EntityType, RecordByEntityType } from '@/lib/domain/records';
 import type { SharedContent } from '@/lib/platform/sharing';
 import { listAllRecords } from '@/lib/repositories/allRecords';
 import { ENTITY_TYPES, listRecords } from '@/lib/repositories/recordStorage';
+import type { SyncedSettings } from '@/lib/sync/settingsRecord';
 
 import { serializeBackup } from './backupFile';
-import type { BackupSettings } from './backupRecords';
 import { indexById } from './collections';
 import { writeCsv } from './csvWriter';
 import type { CsvExportOptions, ExportContext } from './exportContext';
@@ -90,7 +90,7 @@ export function exportCsvArchive(database: Database, options: CsvExportOptions):
   });
 }
 
-export async function exportBackup(database: Database, settings: BackupSettings): Promise<SharedContent> {
+export async function exportBackup(database: Database, settings: SyncedSettings): Promise<SharedContent> {
   const records = await database.runTransaction(listAllRecords);
   return {
     fileName: buildFileName('backup', 'json'),

@@ -5,7 +5,7 @@ import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useServices } from '@/hooks/useServices';
 import { MAX_ATTACHED_PHOTO_COUNT } from '@/lib/domain/limits';
-import type { PhotoOwner } from '@/lib/domain/photos';
+import { createAttachments, type PhotoOwner } from '@/lib/domain/photos';
 import { playSuccessHaptic } from '@/lib/platform/haptics';
 import { saveWithAttachments } from '@/lib/repositories/photoFiles';
 
@@ -21,7 +21,7 @@ export function useAddPhotos(owner: PhotoOwner): AsyncAction<[]> {
   const { runAction } = useAsyncAction(async () => {
     const photos = await pickPhotos({ maxCount: MAX_ATTACHED_PHOTO_COUNT, context: owner });
     if (photos.length === 0) return;
-    const attachments = photos.map((picked) => ({ id: randomUUID(), picked }));
+    const attachments = createAttachments(photos, randomUUID);
     await saveWithAttachments(database, { photoStorage, attachments, owner });
     playSuccessHaptic();
   }, PHOTO_SAVE_FAILURE_MESSAGE);

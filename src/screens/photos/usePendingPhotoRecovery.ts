@@ -8,6 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import type { Database } from '@/lib/db/database';
 import { toLocalDate } from '@/lib/domain/dates';
 import { MAX_TEXT_LENGTH } from '@/lib/domain/limits';
+import { createAttachments } from '@/lib/domain/photos';
 import { removeUnstorableCharacters } from '@/lib/domain/storableText';
 import { pluralizeNoun } from '@/lib/format/text';
 import { subscribeToForeground } from '@/lib/platform/foreground';
@@ -31,7 +32,7 @@ async function recoverPendingPhotos(database: Database, { photoPicker, photoStor
     date: toLocalDate(new Date()),
     text: removeUnstorableCharacters(text.trim().slice(0, MAX_TEXT_LENGTH)),
   };
-  const attachments = photos.map((picked) => ({ id: randomUUID(), picked }));
+  const attachments = createAttachments(photos, randomUUID);
   await saveWithAttachments(database, { photoStorage, attachments, owner }, (transaction, photoIds) =>
     saveRecords(transaction, 'journalEntry', [{ ...entry, kind: 'note', photoIds }]),
   );
