@@ -9,7 +9,7 @@ import { Calendar } from 'react-native-calendars';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { addDaysToDate, addMonthsToDate, getYear } from '@/lib/domain/dates';
+import { addDaysToDate, addMonthsToDate, getYear, getYearMonth } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/records';
 import { MIN_TARGET_SIZE, PAGE_MARGIN } from '@/theme/tokens';
 
@@ -83,7 +83,7 @@ export function MonthGrid({
         </View>
         <DayCellContext value={cellOptions}>
           <Calendar
-            key={monthDate.slice(0, 7)}
+            key={getYearMonth(monthDate)}
             current={monthDate}
             firstDay={firstDay}
             hideExtraDays

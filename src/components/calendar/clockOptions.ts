@@ -1,5 +1,7 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import type { Option } from '@/components/ui/option';
-import { createTime, joinDateAndTime, MINUTES_PER_HOUR, padClockNumber, type LocalTime } from '@/lib/domain/wallClock';
+import { createTime, joinDateAndTime, padClockNumber, type LocalTime } from '@/lib/domain/wallClock';
 import type { DateFormatter } from '@/lib/format/dateFormatter';
 
 const HOURS_PER_PERIOD = 12;
@@ -18,7 +20,7 @@ function listPaddedOptions(count: number, step: number): Option<number>[] {
   return Array.from({ length: count }, (_, index) => ({ value: index * step, label: padClockNumber(index * step) }));
 }
 
-export const MINUTE_OPTIONS = listPaddedOptions(MINUTES_PER_HOUR / MINUTE_STEP, MINUTE_STEP);
+export const MINUTE_OPTIONS = listPaddedOptions(minutesInHour / MINUTE_STEP, MINUTE_STEP);
 
 export function formatClockTime(time: LocalTime, { formatTime }: DateFormatter): string {
   return formatTime(joinDateAndTime(REFERENCE_DATE, time));

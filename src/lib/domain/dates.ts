@@ -28,3 +28,18 @@ export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
+
+/** Returns YYYY-MM. */
+export function getYearMonth(date: LocalDate): string {
+  return date.slice(0, 7);
+}
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${getYearMonth(date)}-01`;
+}
+
+/** Orders two dates or times of the same ISO format. localeCompare would call the platform's collator for each pair. */
+export function compareIsoTexts(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

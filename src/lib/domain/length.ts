@@ -30,6 +30,10 @@ export function parseLength(text: string): number | null {
   return numerator < denominator ? wholeNumber + numerator / denominator : null;
 }
 
+export function getOtherLengthUnit(unit: LengthUnit): LengthUnit {
+  return unit === 'in' ? 'cm' : 'in';
+}
+
 export function convertToInches(length: number, unit: LengthUnit): number {
   return unit === 'in' ? length : roundToDigits(length / CM_PER_INCH, STORED_FRACTION_DIGITS);
 }

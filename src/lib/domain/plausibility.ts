@@ -1,6 +1,6 @@
 import { countDaysBetween } from './dates';
 import { calculateOttIn, MAX_FORMULA_OTT_IN, TAPE_DIMENSIONS, type TapeDimension } from './estimate';
-import { convertFromInches, convertToInches, isLengthInRange, type LengthUnit } from './length';
+import { convertFromInches, convertToInches, getOtherLengthUnit, isLengthInRange, type LengthUnit } from './length';
 import { roundToDigits } from './numbers';
 import type { LocalDate, TapeLengths } from './records';
 
@@ -42,7 +42,7 @@ export function suggestUnitCorrection(
 ): UnitCorrection | null {
   if (isPlausibleReading(reading, reference)) return null;
 
-  const unit = selectedUnit === 'in' ? 'cm' : 'in';
+  const unit = getOtherLengthUnit(selectedUnit);
   const reinterpretLength = (lengthIn: number): number =>
     convertToInches(roundToDigits(convertFromInches(lengthIn, selectedUnit), 4), unit);
   const lengths = {

@@ -1,4 +1,4 @@
-import { toLocalDate } from './dates';
+import { compareIsoTexts, toLocalDate } from './dates';
 import type { CareTask, LocalDate, LocalDateTime } from './records';
 import { listNextOccurrenceDates, listOccurrenceDates } from './recurrence';
 import { getDatePart, getTimePart, joinDateAndTime } from './wallClock';
@@ -28,13 +28,8 @@ function createOccurrence(task: CareTask, date: LocalDate, stored?: CareTask): T
   return { key, task, date, type, plantId, dueAt, note, doneAt, isDone: doneAt !== null };
 }
 
-function compareIsoTimes(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
-
 function compareOccurrences(first: TaskOccurrence, second: TaskOccurrence): number {
-  return compareIsoTimes(first.dueAt, second.dueAt) || compareIsoTimes(first.task.createdAt, second.task.createdAt);
+  return compareIsoTexts(first.dueAt, second.dueAt) || compareIsoTexts(first.task.createdAt, second.task.createdAt);
 }
 
 function expandTasks(records: CareTask[], listDates: (task: CareTask) => LocalDate[]): TaskOccurrence[] {

@@ -1,3 +1,4 @@
+import { compareIsoTexts } from './dates';
 import { MILESTONE_TYPES, type Milestone, type MilestoneType, type Plant, type Pumpkin } from './records';
 
 /** The types that happen to one pumpkin, and not to the whole plant. */
@@ -46,7 +47,8 @@ function belongsToPumpkin(event: TimelineEvent, pumpkinId: string): boolean {
 
 function compareEvents(first: TimelineEvent, second: TimelineEvent): number {
   return (
-    first.date.localeCompare(second.date) || MILESTONE_TYPES.indexOf(first.type) - MILESTONE_TYPES.indexOf(second.type)
+    compareIsoTexts(first.date, second.date) ||
+    MILESTONE_TYPES.indexOf(first.type) - MILESTONE_TYPES.indexOf(second.type)
   );
 }
 

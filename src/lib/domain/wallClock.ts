@@ -1,12 +1,10 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 
 import type { LocalDate, LocalDateTime } from './records';
 
 /** HH:mm on a 24-hour clock. */
 export type LocalTime = string;
-
-export const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** Returns the wall-clock minute of an instant in the device's time zone. */
 export function toLocalMinute(instant: Date): LocalDateTime {
@@ -35,6 +33,6 @@ export function splitTime(time: LocalTime): { hour: number; minute: number } {
 
 /** A minute outside 0 to 59 carries into the hour, and the result wraps around midnight. */
 export function createTime(hour: number, minute: number): LocalTime {
-  const minuteOfDay = (hour * MINUTES_PER_HOUR + minute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR].map(padClockNumber).join(':');
+  const minuteOfDay = (hour * minutesInHour + minute + minutesInDay) % minutesInDay;
+  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour].map(padClockNumber).join(':');
 }

@@ -1,3 +1,4 @@
+import { compareIsoTexts } from '@/lib/domain/dates';
 import type { FormulaId } from '@common/weightFormula';
 import { between, desc, eq, gte } from 'drizzle-orm';
 
@@ -66,7 +67,7 @@ export async function listCandidatePumpkins(
   const linkedSummaries = await listPumpkinSummaries(database, isInList(pumpkins.id, linkedIds), formulaId);
   // Sorting by age first keeps pumpkins of equal weight in place when linkedIds changes.
   const summaries = [...unlinkedSummaries, ...linkedSummaries].sort((first, second) =>
-    first.pumpkin.createdAt.localeCompare(second.pumpkin.createdAt),
+    compareIsoTexts(first.pumpkin.createdAt, second.pumpkin.createdAt),
   );
   return rankPumpkins(summaries);
 }

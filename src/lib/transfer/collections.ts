@@ -1,3 +1,5 @@
+import { compareIsoTexts } from '@/lib/domain/dates';
+
 export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
@@ -15,6 +17,5 @@ export function groupByKey<Item>(items: Item[], getKey: (item: Item) => string):
 }
 
 export function sortByDate<Item extends { date: string }>(items: Item[]): Item[] {
-  // localeCompare would cross into the platform's collator for each pair.
-  return [...items].sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+  return [...items].sort((first, second) => compareIsoTexts(first.date, second.date));
 }

@@ -1,4 +1,5 @@
 import type { Database } from '@/lib/db/database';
+import { getDatePart } from '@/lib/domain/wallClock';
 import type { Formatter } from '@/lib/format/formatter';
 import { joinDetails } from '@/lib/format/text';
 import { getRecord } from '@/lib/repositories/recordStorage';
@@ -29,7 +30,7 @@ export async function describeRecord(
       };
     }
     case 'careTask':
-      return { title: `Task: ${formatDate(record.dueAt)}`, href: `/calendar?date=${record.dueAt.split('T')[0]}` };
+      return { title: `Task: ${formatDate(record.dueAt)}`, href: `/calendar?date=${getDatePart(record.dueAt)}` };
     case 'journalEntry':
       return { title: `Journal entry: ${formatDate(record.date)}`, href: `/journal/${record.id}` };
     case 'milestone':

@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToday } from '@/hooks/useToday';
+import { getMonthStart } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/records';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 
@@ -18,7 +19,7 @@ import { DaySection } from './DaySection';
 import { MissedTasksSection } from './MissedTasksSection';
 import { NextWeighOffSection } from './NextWeighOffSection';
 import { calendarParamsSchema } from './routeParams';
-import { getMonthStart, useCalendarMonth } from './useCalendarMonth';
+import { useCalendarMonth } from './useCalendarMonth';
 
 /** The selected day is the route's `date` parameter. Without one it is today, and follows midnight. */
 export function CalendarScreen(): ReactElement {

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 
 import type { LocalDate } from '@/lib/domain/records';
 
+import type { NewTaskParams } from './routeParams';
+
 /** Returns to the tabs from any screen, instead of pushing a second tab navigator. */
 export function openCalendarDay(date: LocalDate): void {
   const href = { pathname: '/calendar', params: { date } };
@@ -9,6 +11,6 @@ export function openCalendarDay(date: LocalDate): void {
   else router.navigate(href);
 }
 
-export function openNewTaskForm(params: { date?: LocalDate; plantId?: string }): void {
+export function openNewTaskForm(params: NewTaskParams): void {
   router.navigate({ pathname: '/tasks/new', params });
 }

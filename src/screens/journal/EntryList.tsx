@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePlants } from '@/hooks/usePlants';
-import { getYear } from '@/lib/domain/dates';
+import { getYear, getYearMonth } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/records';
 import { capitalizeText } from '@/lib/format/text';
 
@@ -27,7 +27,7 @@ interface EntryListProps {
 }
 
 function isSameMonth(first: LocalDate, second: LocalDate | undefined): boolean {
-  return second?.startsWith(first.slice(0, 'YYYY-MM'.length)) ?? false;
+  return second !== undefined && getYearMonth(first) === getYearMonth(second);
 }
 
 function MonthHeading({ date }: { date: LocalDate }): ReactElement {

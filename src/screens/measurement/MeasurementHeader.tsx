@@ -7,7 +7,7 @@ import { requestDate } from '@/components/sheets/requestDate';
 import { Chip } from '@/components/ui/Chip';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
-import type { LengthUnit } from '@/lib/domain/length';
+import { getOtherLengthUnit, type LengthUnit } from '@/lib/domain/length';
 import { countDaysAfterPollination } from '@/lib/domain/pumpkinSummary';
 import type { LocalDate, Pumpkin } from '@/lib/domain/records';
 import { LENGTH_UNIT_NAMES } from '@/lib/format/pumpkinLabels';
@@ -29,7 +29,7 @@ export const MeasurementHeader = memo(function MeasurementHeader({
   const { formatMonthAndDay, lengthUnit } = useFormatter();
   const today = useToday();
   const ageDays = countDaysAfterPollination(pumpkin, date);
-  const otherUnit = lengthUnit === 'in' ? 'cm' : 'in';
+  const otherUnit = getOtherLengthUnit(lengthUnit);
   const dateText = date === today ? 'Today' : formatMonthAndDay(date);
 
   async function chooseDate(): Promise<void> {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import type { Diagnosis } from '@/lib/api/generated/types.gen';
 import type { TaskType } from '@/lib/domain/records';
+import { openNewTaskForm } from '@/screens/calendar/calendarRoutes';
 import { RADII } from '@/theme/tokens';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -42,7 +42,7 @@ export function StepList({ plantId, steps, task }: StepListProps): ReactElement 
         <Chip
           label={TASK_BUTTON_LABELS[task.type]}
           icon={CalendarPlus}
-          onPress={() => router.navigate({ pathname: '/tasks/new', params: { plantId, ...task } })}
+          onPress={() => openNewTaskForm({ plantId, ...task })}
           style={styles.taskButton}
         />
       )}

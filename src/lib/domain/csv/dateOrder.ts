@@ -1,4 +1,4 @@
-import { getYear } from '@/lib/domain/dates';
+import { getYear, getYearMonth } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/records';
 
 import { DATE_ORDERS, type DateCell, type DateOrder } from './dateCells';
@@ -21,7 +21,7 @@ function listConsistentOrders(cells: DateCell[]): DateOrder[] {
 
 function isPlausibleSchedule(dates: LocalDate[]): boolean {
   const dateCount = new Set(dates).size;
-  const monthCount = new Set(dates.map((date) => date.slice(0, 'YYYY-MM'.length))).size;
+  const monthCount = new Set(dates.map(getYearMonth)).size;
   const yearCount = new Set(dates.map(getYear)).size;
   const isMonthly = monthCount === dateCount && dateCount > MAX_SEASON_MONTH_COUNT * yearCount;
   const isYearly = yearCount === dateCount && dateCount >= MIN_YEARLY_DATE_COUNT;
