@@ -1,12 +1,8 @@
 import type { PhotoStorage } from '@/lib/platform/photoStorage';
 
-export interface FakePhotoStorage extends PhotoStorage {
-  /** The content of each stored file by photo id, which is also its localUri. */
-  files: Map<string, Uint8Array<ArrayBuffer>>;
-}
-
-export function createFakePhotoStorage(): FakePhotoStorage {
-  const files: FakePhotoStorage['files'] = new Map();
+/** Keeps the files in memory. A localUri is the photo's id. */
+export function createFakePhotoStorage(): PhotoStorage {
+  const files = new Map<string, Uint8Array<ArrayBuffer>>();
 
   async function storeBytes(photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
     files.set(photoId, bytes);
@@ -14,7 +10,6 @@ export function createFakePhotoStorage(): FakePhotoStorage {
   }
 
   return {
-    files,
     storeBytes,
     // The content of a picked file is the text of its URI.
     storeFile: (photoId, sourceUri) => storeBytes(photoId, new TextEncoder().encode(sourceUri)),

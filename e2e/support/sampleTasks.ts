@@ -4,6 +4,8 @@ import { buildCareTask, buildCompetition, TODAY } from '@dev/testing/builders';
 import type { Device } from './device';
 import { barnSide, northPlot, sampleGarden } from './sampleGarden';
 
+const SWIPE_DISTANCE = 140;
+
 const fertilizeSeries = buildCareTask({
   type: 'fertilize',
   plantId: barnSide.id,
@@ -45,12 +47,12 @@ export const plannedGarden = {
   },
 };
 
-/** Drags a task's row to the left by `distance` points. */
-export async function swipeTaskRow({ page }: Device, name: RegExp, distance = 140) {
+/** Drags a task's row to the left. */
+export async function swipeTaskRow({ page }: Device, name: RegExp) {
   const row = page.getByRole('checkbox', { name });
   await row.hover();
   const { x, y, width, height } = await row.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2 - distance, y + height / 2, { steps: 10 });
+  await page.mouse.move(x + width / 2 - SWIPE_DISTANCE, y + height / 2, { steps: 10 });
   await page.mouse.up();
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { PAGE_MARGIN } from '@/theme/tokens';
@@ -11,7 +11,7 @@ import { MIN_BOTTOM_PADDING, useBottomPadding } from './useBottomPadding';
 /** Leaves room for an error message under the focused input. */
 const FOCUSED_INPUT_MARGIN = 48;
 
-interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface ScrollBodyProps {
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
@@ -19,7 +19,7 @@ interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
 }
 
 /** A screen's scrolling content, which keeps the focused input above the keyboard. */
-export function ScrollBody({ footer, contentStyle, refreshControl, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ footer, contentStyle, children }: ScrollBodyProps): ReactElement {
   const styles = useStyles();
   const pageColor = useColors().page;
   const paddingBottom = useBottomPadding();
@@ -30,7 +30,6 @@ export function ScrollBody({ footer, contentStyle, refreshControl, children }: S
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        refreshControl={refreshControl}
         style={styles.scroller}
         contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
       >

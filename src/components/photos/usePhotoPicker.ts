@@ -33,12 +33,12 @@ interface PickOptions {
   source?: PhotoSource;
   maxCount?: number;
   /** Where the photos go if Android restarts the app while the picker is open. */
-  context?: Partial<PickContext>;
+  context: Partial<PickContext>;
 }
 
 interface PhotoPickerControl {
   /** Resolves with no photos when the grower cancels, and after explaining a failure. */
-  pickPhotos: (options?: PickOptions) => Promise<PickedPhoto[]>;
+  pickPhotos: (options: PickOptions) => Promise<PickedPhoto[]>;
   isPicking: boolean;
 }
 
@@ -64,7 +64,7 @@ export function usePhotoPicker(): PhotoPickerControl {
     [photoStorage, temporaryUris],
   );
 
-  async function pickPhotos({ source, maxCount = 1, context = {} }: PickOptions = {}): Promise<PickedPhoto[]> {
+  async function pickPhotos({ source, maxCount = 1, context }: PickOptions): Promise<PickedPhoto[]> {
     const chosenSource = source ?? (await requestChoice({ title: 'Add a photo', options: SOURCE_OPTIONS }));
     if (chosenSource === undefined) return [];
 

@@ -8,7 +8,6 @@ import { showSheet } from '@/stores/sheetStore';
 
 interface DateOptions {
   title: string;
-  message?: string;
   selectedDate: LocalDate | null;
   minDate?: LocalDate | null;
   maxDate?: LocalDate | null;
@@ -46,7 +45,6 @@ function DatePicker({ selectedDate, minDate, maxDate, isClearable, onSelect }: D
 export function requestDate(options: DateOptions): Promise<LocalDate | null | undefined> {
   return showSheet<LocalDate | null>({
     title: options.title,
-    message: options.message,
     renderContent: (closeSheet) => <DatePicker {...options} onSelect={closeSheet} />,
   });
 }

@@ -9,7 +9,7 @@ import { pluralizeNoun } from './text';
 export interface Formatter extends NumberFormatter, DateFormatter {
   locale: string;
   /** "1 photo" or "3,000 photos" */
-  formatCount(count: number, singular: string, plural?: string): string;
+  formatCount(count: number, noun: string): string;
 }
 
 interface FormatterOptions {
@@ -26,7 +26,6 @@ export function createFormatter({ locale, units, lengthUnit, today, uses24HourCl
     ...numberFormatter,
     ...createDateFormatter(locale, today, uses24HourClock),
     locale,
-    formatCount: (count, singular, plural) =>
-      `${numberFormatter.formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`,
+    formatCount: (count, noun) => `${numberFormatter.formatNumber(count)} ${pluralizeNoun(count, noun)}`,
   };
 }

@@ -5,8 +5,8 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
-  return count === 1 ? singular : plural;
+export function pluralizeNoun(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
 }
 
 /** Returns "a", "a and b" or "a, b and c". */
