@@ -3,7 +3,7 @@ import { useQuery, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/lib/api/apiClient';
 import type { OwnLeaderboardEntry } from '@/lib/api/generated/types.gen';
 import { getLeaderboard } from '@/lib/api/leaderboardApi';
-import { listWeighedPumpkinVersions } from '@/lib/repositories/competitionRepository';
+import { listWeighedPumpkinVersions } from '@/lib/repositories/pumpkinRepository';
 import { useIsPro } from '@/stores/entitlementStore';
 import { cachePumpkinEntry, cacheSeasonEntries, useLeaderboardStore } from '@/stores/leaderboardStore';
 import { useAccount } from '@/stores/sessionStore';

@@ -1,13 +1,12 @@
 import { compareIsoTexts } from '@/lib/domain/dates';
 import type { FormulaId } from '@common/weightFormula';
-import { between, desc, eq, gte } from 'drizzle-orm';
+import { between, gte } from 'drizzle-orm';
 
 import { isInList } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
-import { competitions, plants, pumpkins } from '@/lib/db/recordTables';
-import { getResultSeasonYear } from '@/lib/domain/leaderboard';
+import { competitions, pumpkins } from '@/lib/db/recordTables';
 import { rankPumpkins, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
-import type { Competition, LocalDate, Timestamp } from '@/lib/domain/records';
+import type { Competition, LocalDate } from '@/lib/domain/records';
 
 import { listSeasonPlants } from './plantRepository';
 import { getPumpkinHistory, listPumpkinSummaries, type PumpkinHistory } from './pumpkinRepository';
@@ -70,20 +69,4 @@ export async function listCandidatePumpkins(
     compareIsoTexts(first.pumpkin.createdAt, second.pumpkin.createdAt),
   );
   return rankPumpkins(summaries);
-}
-
-/** Returns the leaderboard season and the version of each weighed pumpkin, the most recently changed first. */
-export async function listWeighedPumpkinVersions({
-  orm,
-}: Database): Promise<{ seasonYear: number; updatedAt: Timestamp }[]> {
-  const rows = await orm
-    .select({ weighOffDate: pumpkins.weighOffDate, updatedAt: pumpkins.updatedAt, seasonYear: plants.seasonYear })
-    .from(pumpkins)
-    .innerJoin(plants, eq(plants.id, pumpkins.plantId))
-    .where(eq(pumpkins.status, 'weighed'))
-    .orderBy(desc(pumpkins.updatedAt));
-  return rows.map(({ weighOffDate, updatedAt, seasonYear }) => ({
-    seasonYear: getResultSeasonYear({ weighOffDate }, { seasonYear }),
-    updatedAt,
-  }));
 }

@@ -1,11 +1,12 @@
+import { getResultSeasonYear } from '@/lib/domain/leaderboard';
 import type { FormulaId } from '@common/weightFormula';
-import { and, eq, max, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, max, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
-import { pumpkins } from '@/lib/db/recordTables';
+import { plants, pumpkins } from '@/lib/db/recordTables';
 import { addEstimate, type EstimatedMeasurement } from '@/lib/domain/estimate';
 import { summarizePumpkin, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
-import type { Plant, Pumpkin } from '@/lib/domain/records';
+import type { Plant, Pumpkin, Timestamp } from '@/lib/domain/records';
 
 import { listMeasurements, listRecentMeasurements } from './measurementRepository';
 import { getRecord, listIds, listRecords } from './recordStorage';
@@ -55,4 +56,20 @@ export async function getBestOtherScaleWeightLb({ orm }: Database, pumpkinId: st
     .from(pumpkins)
     .where(and(eq(pumpkins.status, 'weighed'), ne(pumpkins.id, pumpkinId)));
   return row?.weightLb ?? null;
+}
+
+/** Returns the leaderboard season and the version of each weighed pumpkin, the most recently changed first. */
+export async function listWeighedPumpkinVersions({
+  orm,
+}: Database): Promise<{ seasonYear: number; updatedAt: Timestamp }[]> {
+  const rows = await orm
+    .select({ weighOffDate: pumpkins.weighOffDate, updatedAt: pumpkins.updatedAt, seasonYear: plants.seasonYear })
+    .from(pumpkins)
+    .innerJoin(plants, eq(plants.id, pumpkins.plantId))
+    .where(eq(pumpkins.status, 'weighed'))
+    .orderBy(desc(pumpkins.updatedAt));
+  return rows.map(({ weighOffDate, updatedAt, seasonYear }) => ({
+    seasonYear: getResultSeasonYear({ weighOffDate }, { seasonYear }),
+    updatedAt,
+  }));
 }

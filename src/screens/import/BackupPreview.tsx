@@ -28,8 +28,10 @@ import {
 } from '@/lib/transfer/backupImport';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
+import { ConflictCard } from './ConflictCard';
+import { ErrorSection } from './ErrorSection';
 import { AnotherFileButton } from './ImportStates';
-import { ConflictCard, PreviewHero, ErrorSection } from './PreviewParts';
+import { PreviewHero } from './PreviewHero';
 import type { ImportActions } from './useImportFile';
 import { WithdrawalNotice } from './WithdrawalNotice';
 

@@ -10,10 +10,12 @@ import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { countCsvWrites, countRows, isSeriesResolved, type SeriesPlan } from '@/lib/transfer/csvImportPlan';
 import { loadGardenIndex, type GardenIndex } from '@/lib/transfer/gardenIndex';
 
+import { ConflictCard } from './ConflictCard';
 import { CsvQuestions, QuestionsHeading } from './CsvQuestions';
+import { ErrorSection } from './ErrorSection';
 import { AnotherFileButton, UnusableFileState } from './ImportStates';
 import { PagedItems } from './PagedItems';
-import { ConflictCard, PreviewHero, ErrorSection } from './PreviewParts';
+import { PreviewHero } from './PreviewHero';
 import { SeriesCard } from './SeriesCard';
 import { useCsvImport, type CsvImport } from './useCsvImport';
 import type { ImportActions } from './useImportFile';
