@@ -1,4 +1,3 @@
-import { calculateNextUpdatedAt } from '@/lib/domain/recordVersion';
 import { DEFAULT_FORMULA_ID, type FormulaId } from '@common/weightFormula';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
@@ -7,6 +6,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
 import type { LengthUnit } from '@/lib/domain/length';
+import { calculateNextUpdatedAt } from '@/lib/domain/recordVersion';
 import type { UnitSystem } from '@/lib/domain/weight';
 import { pickSyncedSettings, type SettingsReplica, type SettingsVersion } from '@/lib/sync/settingsRecord';
 

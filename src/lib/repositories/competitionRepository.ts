@@ -1,10 +1,10 @@
-import { compareIsoTexts } from '@/lib/domain/dates';
 import type { FormulaId } from '@common/weightFormula';
 import { between, gte } from 'drizzle-orm';
 
 import { isInList } from '@/lib/db/batchSql';
 import type { Database } from '@/lib/db/database';
 import { competitions, pumpkins } from '@/lib/db/recordTables';
+import { compareIsoTexts } from '@/lib/domain/dates';
 import { rankPumpkins, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
 import type { Competition, LocalDate } from '@/lib/domain/records';
 

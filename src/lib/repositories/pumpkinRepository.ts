@@ -1,10 +1,10 @@
-import { getResultSeasonYear } from '@/lib/domain/leaderboard';
 import type { FormulaId } from '@common/weightFormula';
 import { and, desc, eq, max, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
 import { plants, pumpkins } from '@/lib/db/recordTables';
 import { addEstimate, type EstimatedMeasurement } from '@/lib/domain/estimate';
+import { getResultSeasonYear } from '@/lib/domain/leaderboard';
 import { summarizePumpkin, type PumpkinSummary } from '@/lib/domain/pumpkinSummary';
 import type { Plant, Pumpkin, Timestamp } from '@/lib/domain/records';
 
