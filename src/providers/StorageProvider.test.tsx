@@ -39,7 +39,7 @@ it('asks for an update when the database is from a newer version', async () => {
   expect(screen.getByText(/Update the app to open them/)).toBeOnTheScreen();
 });
 
-it('opens on Retry after a passing failure', async () => {
+it('opens on Retry after a transient failure', async () => {
   jest.spyOn(services.sqlDriver, 'executeSql').mockRejectedValueOnce(new Error('unable to open database file'));
   await renderProviders();
 

@@ -89,7 +89,7 @@ it('does not retry a request with the token of the next account', async () => {
   expect(server.listRequests()).toHaveLength(1);
 });
 
-it('does not take a Wi-Fi login page for a deleted account', async () => {
+it('rejects an HTML response to DELETE /me', async () => {
   const { api } = await createClient({ 'DELETE /me': () => '<html>Welcome</html>' });
 
   await expect(deleteAccount(api)).rejects.toThrow('DELETE /me returned an invalid body');

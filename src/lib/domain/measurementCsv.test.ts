@@ -14,7 +14,7 @@ function parseLines(...lines) {
   return parseMeasurementCsv(lines.join('\n'), { today: '2026-09-01' });
 }
 
-describe('variants of a clean file', () => {
+describe('variants of a valid file', () => {
   it.each([
     ['no change', VALID_FILE],
     ['semicolons', VALID_FILE.replaceAll(',', ';')],
@@ -122,7 +122,7 @@ describe('pollination date', () => {
   });
 });
 
-describe('problems', () => {
+describe('errors', () => {
   it('leaves out a row whose unquoted decimal comma pushes a length into an empty column', () => {
     expect(parseLines(`${HEADER},Notes`, 'P1,2026-08-05,150,5,100,90')).toMatchObject({
       measurements: [],
@@ -210,7 +210,7 @@ describe('problems', () => {
     });
   });
 
-  it('answers any damaged file with measurements or an error', () => {
+  it('returns measurements or an error for any corrupted file', () => {
     const editArbitrary = fc.tuple(fc.nat(VALID_FILE.length), fc.nat(20), fc.string({ unit: 'binary-ascii' }));
     const property = fc.property(editArbitrary, ([index, deletedCount, insertedText]) => {
       const text = VALID_FILE.slice(0, index) + insertedText + VALID_FILE.slice(index + deletedCount);

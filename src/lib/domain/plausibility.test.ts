@@ -9,7 +9,7 @@ describe('listImplausibleDimensions', () => {
     ['an earlier reading that is much larger', { date: '2026-08-01', stIn: 98 }, ['stIn']],
     ['an inch of tape error', { date: '2026-08-11', ccIn: 147 }, []],
     ['growth of 20 in over two weeks', { date: '2026-08-24', ssIn: 119 }, []],
-  ])('judges %s', (_, changes, expectedDimensions) => {
+  ])('returns the implausible dimensions for %s', (_, changes, expectedDimensions) => {
     expect(listImplausibleDimensions({ ...reference, ...changes }, reference)).toEqual(expectedDimensions);
   });
 });

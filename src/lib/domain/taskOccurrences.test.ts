@@ -33,7 +33,7 @@ describe('listUpcomingOccurrences', () => {
     ]);
   });
 
-  it('passes over a skipped date', () => {
+  it('omits a skipped date', () => {
     const records = [series, buildCareTask({ seriesId: series.id, dueAt: '2026-08-11T07:00', isSkipped: true })];
 
     expect(listDueTimes(listUpcomingOccurrences(records, '2026-08-11'))).toEqual(['2026-08-12T07:00']);

@@ -46,7 +46,7 @@ describe('pushing', () => {
     expect(listPushedRecords(server)).toHaveLength(500);
   });
 
-  it('holds back a record that no request could carry', async () => {
+  it('omits a record that exceeds the batch length', async () => {
     await insertRecords(context.database, { plant: [buildPlant({ notes: 'x'.repeat(300_000) }), plant] });
 
     await syncRecords(context);
@@ -161,7 +161,7 @@ describe('pulling', () => {
     expect((await getSyncState(context.database)).cursor).toBe('epoch:0');
   });
 
-  it('deletes the pumpkins of a plant that another device deleted, and pushes their tombstones', async () => {
+  it('pushes tombstones for the pumpkins of a plant that another device deleted', async () => {
     const pumpkin = buildPumpkin({ plantId: plant.id });
     await insertRecords(context.database, { pumpkin: [pumpkin] });
     handleSync.mockResolvedValueOnce(buildSyncResponse({ changes: [buildWireTombstone('plant', plant)] }));

@@ -101,13 +101,13 @@ it('adds to the stored pumpkin of the same name and season', async () => {
   expect(await listRecords(database, 'measurement')).toMatchObject([{ pumpkinId: pumpkin.id }]);
 });
 
-it('leaves the plant open when the season has plants and the file names none', async () => {
+it('has no destination when the season has plants and the file names none', async () => {
   await insertRecords(database, { plant: [plant] });
 
   expect(await planText(FILE)).toMatchObject([{ destination: null }]);
 });
 
-it('leaves the pumpkin open when two have the name', async () => {
+it('has no destination when two pumpkins have the name', async () => {
   await insertRecords(database, { ...garden, pumpkin: [pumpkin, buildPumpkin({ plantId: plant.id })] });
 
   expect(await planText(FILE)).toMatchObject([{ destination: null }]);

@@ -68,12 +68,19 @@ describe('sync status', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vine A');
   });
 
+  it('says that the server has ended the session', async () => {
+    await renderSettings({
+      routes: { 'POST /sync': rejectToken, 'POST /auth/refresh': rejectToken },
+    });
+
+    expect(screen.getByText('You have been signed out')).toBeVisible();
+  });
+
   it('keeps the garden when the server ends the session', async () => {
     const { database } = await renderSettings({
       routes: { 'POST /sync': rejectToken, 'POST /auth/refresh': rejectToken },
     });
 
-    expect(screen.getByText('You have been signed out')).toBeVisible();
     expect(await listRecords(database, 'plant')).toEqual([plant]);
   });
 });
@@ -164,12 +171,19 @@ describe('signing out', () => {
 });
 
 describe('Delete my data', () => {
-  it('clears a device without an account and returns to Sign-in', async () => {
-    const { database } = await renderSettings({ session: 'none', isOnline: false });
+  it('returns to Sign-in afterwards', async () => {
+    await renderSettings({ session: 'none', isOnline: false });
 
     await deleteMyData('delete ');
 
     expect(await screen.findByRole('button', { name: 'Start without an account' })).toBeVisible();
+  });
+
+  it('clears a device without an account', async () => {
+    const { database } = await renderSettings({ session: 'none', isOnline: false });
+
+    await deleteMyData('delete ');
+
     expect(await listRecords(database, 'plant')).toEqual([]);
   });
 

@@ -17,21 +17,35 @@ async function submitCredentials(buttonName, email = 'grower@example.com', passw
 describe('on a fresh install', () => {
   const session = 'freshInstall';
 
-  it('starts without an account and without a request', async () => {
-    const { server } = await renderApp('/', { session });
+  it('opens the Garden without an account', async () => {
+    await renderApp('/', { session });
 
     await pressControl('Start without an account');
 
     expect(await screen.findByText('No plants yet')).toBeVisible();
+  });
+
+  it('sends no request when starting without an account', async () => {
+    const { server } = await renderApp('/', { session });
+
+    await pressControl('Start without an account');
+
     expect(server.listRequests()).toEqual([]);
   });
 
-  it('signs in with the e-mail trimmed and in lower case', async () => {
-    const { services } = await renderApp('/', { session });
+  it('opens the Garden after signing in', async () => {
+    await renderApp('/', { session });
 
     await submitCredentials('Sign in', ' Grower@Example.com ');
 
     expect(await screen.findByText('No plants yet')).toBeVisible();
+  });
+
+  it('stores the e-mail trimmed and in lower case', async () => {
+    const { services } = await renderApp('/', { session });
+
+    await submitCredentials('Sign in', ' Grower@Example.com ');
+
     expect(services.api.sessionStorage.getSession().account.email).toBe('grower@example.com');
   });
 

@@ -138,7 +138,7 @@ describe('Compare', () => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
-  it('takes no sixth pumpkin', async () => {
+  it('disables the search at five pumpkins', async () => {
     await renderChart({ pastPumpkinCount: 5 });
 
     for (const number of [1, 2, 3, 4]) await pressControl(`Gus ${number}, 2025`, 'checkbox');

@@ -13,12 +13,15 @@ it('shows the empty state without plants', async () => {
   expect(screen.getByRole('heading', { name: 'No plants yet' })).toBeOnTheScreen();
 });
 
-it("shows a plant's seed, weight, age and last measurement date", async () => {
+it.each([
+  ['seed label', '2145 McMullen'],
+  ['weight', '916 lb'],
+  ['age', 'Day 48, P1'],
+  ['last measurement date', 'Measured today'],
+])("shows the %s on a plant's card", async (_fieldName, expectedText) => {
   await renderApp('/', { records });
 
-  for (const text of ['2145 McMullen', '916 lb', 'Day 48, P1', 'Measured today']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('lists the plants of the chosen season', async () => {

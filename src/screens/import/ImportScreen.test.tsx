@@ -48,7 +48,7 @@ it('writes nothing before the grower confirms', async () => {
   expect(await countAllRecords(database)).toMatchObject({ total: 0 });
 });
 
-it('lists a problem with its row', async () => {
+it('lists an error with its row number', async () => {
   await openFile(`${VALID_FILE}\nP1,2026-08-12,152,100,90`);
 
   for (const text of ['Row 3', 'The date 2026-08-12 is in the future.']) {
@@ -56,7 +56,7 @@ it('lists a problem with its row', async () => {
   }
 });
 
-it('offers no import while a question is open', async () => {
+it('offers no import while a question is unanswered', async () => {
   await openFile(AMBIGUOUS_FILE);
 
   await pressControl('cm', 'radio');
@@ -90,7 +90,7 @@ it('imports with the chosen column', async () => {
   expect(await listRecords(database, 'measurement')).toMatchObject([{ ccIn: 151 }]);
 });
 
-it('waits for the choice of a plant', async () => {
+it('disables Import until a plant is chosen', async () => {
   await openFile(VALID_FILE, { plant: [plant] });
 
   expect(screen.getByRole('button', { name: 'Import 1 measurement' })).toBeDisabled();

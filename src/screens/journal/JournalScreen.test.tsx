@@ -75,11 +75,17 @@ it('reads one more page at the end of the list', async () => {
   expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(60);
 });
 
-it('marks a diagnosis and uses its first line as the title', async () => {
+it('marks a diagnosis with a badge', async () => {
   const diagnosis = buildJournalEntry({ kind: 'diagnosis', text: 'Powdery mildew (82%)\nSpray in the evening.' });
   await renderApp('/journal', { records: { journalEntry: [diagnosis] } });
 
   expect(screen.getByText('Plant doctor')).toBeOnTheScreen();
+});
+
+it('uses the first line of a diagnosis as its title', async () => {
+  const diagnosis = buildJournalEntry({ kind: 'diagnosis', text: 'Powdery mildew (82%)\nSpray in the evening.' });
+  await renderApp('/journal', { records: { journalEntry: [diagnosis] } });
+
   expect(screen.getByText('Powdery mildew (82%)')).toBeOnTheScreen();
 });
 

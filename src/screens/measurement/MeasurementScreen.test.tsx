@@ -81,17 +81,23 @@ it('moves a tape a quarter of an inch from the last reading for a screen reader'
   expect(screen.getByLabelText('Circumference (CC)')).toHaveDisplayValue('148.25');
 });
 
-it.each([
+describe.each([
   ['9o', 'Enter a number, such as 93.5 or 93 1/2.'],
   ['0,5', 'Enter 1 to 400 in.'],
   ['', 'Enter this length.'],
-])('keeps %j in its field and says what is wrong', async (text, expectedMessage) => {
-  await renderForm();
+])('after saving the invalid length %j', (text, expectedMessage) => {
+  beforeEach(async () => {
+    await renderForm();
+    await saveLengths('150', '100', text);
+  });
 
-  await saveLengths('150', '100', text);
+  it('shows the error', () => {
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Stem to blossom (ST)')).toHaveDisplayValue(text);
+  it('keeps the text in its field', () => {
+    expect(screen.getByLabelText('Stem to blossom (ST)')).toHaveDisplayValue(text);
+  });
 });
 
 describe('before saving', () => {
@@ -169,15 +175,21 @@ it('dates a measurement by the new day after midnight', async () => {
   expect(await listStoredMeasurements()).toMatchObject([{ date: '2026-08-12' }]);
 });
 
-it('reports a failed save and keeps the lengths', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  const { database } = await renderForm();
-  await database.executeSql('pragma query_only = on', []);
+describe('after a failed save', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { database } = await renderForm();
+    await database.executeSql('pragma query_only = on', []);
+    await saveLengths('150', '100', '90');
+  });
 
-  await saveLengths('150', '100', '90');
+  it('reports the failure', () => {
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Circumference (CC)')).toHaveDisplayValue('150');
+  it('keeps the lengths', () => {
+    expect(screen.getByLabelText('Circumference (CC)')).toHaveDisplayValue('150');
+  });
 });
 
 it('saves once for a double tap', async () => {

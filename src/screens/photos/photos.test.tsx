@@ -84,17 +84,23 @@ describe('adding', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  it.each([
+  describe.each([
     ['storageFull', /no room for another photo/],
     ['unreadableImage', /could not be read/],
-  ])('explains %s and keeps the typed text', async (failure, expectedMessage) => {
-    await renderApp('/journal/new', { services: { photoPicker: createFakePhotoPicker({ failure }) } });
+  ])('after the failure %s', (failure, expectedMessage) => {
+    beforeEach(async () => {
+      await renderApp('/journal/new', { services: { photoPicker: createFakePhotoPicker({ failure }) } });
+      await enterText('Entry', 'Hail');
+      await takePhoto();
+    });
 
-    await enterText('Entry', 'Hail');
-    await takePhoto();
+    it('shows the error', () => {
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Entry')).toHaveDisplayValue('Hail');
+    it('keeps the typed text', () => {
+      expect(screen.getByLabelText('Entry')).toHaveDisplayValue('Hail');
+    });
   });
 
   it('saves on the second attempt after the disk was full', async () => {

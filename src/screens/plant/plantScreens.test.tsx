@@ -19,17 +19,23 @@ describe('Add plant', () => {
     },
   );
 
-  it.each([
+  describe.each([
     ['  ', 'Give your plant a name.'],
     ['x'.repeat(41), 'Keep it to 40 characters. This has 41.'],
-  ])('keeps the invalid name %j and says what is wrong', async (name, expectedMessage) => {
-    await renderApp('/plants/new');
-    await enterText('Name', name);
+  ])('after saving the invalid name %j', (name, expectedMessage) => {
+    beforeEach(async () => {
+      await renderApp('/plants/new');
+      await enterText('Name', name);
+      await pressControl('Save plant');
+    });
 
-    await pressControl('Save plant');
+    it('shows the error', () => {
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
+    it('keeps the text in its field', () => {
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
+    });
   });
 
   it('saves once for a double tap', async () => {

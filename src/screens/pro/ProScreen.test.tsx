@@ -49,7 +49,7 @@ describe('the gate', () => {
     expect(server.listRequests('GET /leaderboard')).toEqual([]);
   });
 
-  it('has a way back', async () => {
+  it('returns to the Garden with Back', async () => {
     await renderApp('/seeds');
 
     await pressControl('Back');
