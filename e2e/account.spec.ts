@@ -2,9 +2,9 @@ import { addDaysToDate } from '@/lib/domain/dates';
 import { ENTITY_TYPES, listRecords } from '@/lib/repositories/recordStorage';
 import { buildMeasurement, buildPhoto, buildPlant, buildPumpkin } from '@dev/testing/builders';
 
+import { confirmDataDeletion, submitSignIn } from './support/accountForms';
 import { createAccount, PASSWORD, signInToAccount, type TestAccount } from './support/accounts';
 import type { Device } from './support/device';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { listMediaFiles, listServerRecords, listTablesWithAccount, queryServerDatabase } from './support/serverData';
 import { enterLengths } from './support/tapes';
@@ -13,12 +13,6 @@ const plant = buildPlant({ seasonYear: new Date().getFullYear() });
 const pumpkin = buildPumpkin({ plantId: plant.id, pollinationDate: '2026-06-20' });
 const records = { plant: [plant], pumpkin: [pumpkin] };
 const pumpkinUrl = `/pumpkins/${pumpkin.id}`;
-
-async function signIn(device: Device, email: string) {
-  await device.enterText('E-mail', email);
-  await device.enterText('Password', PASSWORD);
-  await device.pressControl('Sign in');
-}
 
 async function waitForBackup(device: Device) {
   await expect(device.getText('Your garden is backed up')).toBeVisible();
@@ -39,8 +33,7 @@ async function launchWithBackedUpPhoto(device: Device, account: TestAccount) {
 /** Resolves when the app has returned to Sign-in. */
 async function deleteMyData(device: Device) {
   await device.pressControl('Delete my data');
-  await device.enterText('Type DELETE to confirm', 'DELETE');
-  await device.pressControl('Delete everything');
+  await confirmDataDeletion(device);
   await expect(device.page.getByRole('button', { name: 'Start without an account' })).toBeVisible();
 }
 
@@ -127,7 +120,7 @@ test('a photo downloads on a second device, and then shows without the server', 
   await secondDevice.launchApp(`/plants/${plant.id}`, { account });
   await expect(image).toHaveJSProperty('naturalWidth', 390);
 
-  await secondDevice.page.route(`${API_URL}/**`, (route) => route.abort());
+  await secondDevice.blockApiRequests();
   await secondDevice.launchApp(`/plants/${plant.id}`);
 
   await expect(image).toHaveJSProperty('naturalWidth', 390);
@@ -157,7 +150,7 @@ test('signing in merges 20 local measurements with the account’s 5', async ({ 
   });
 
   await device.pressControl('Sign in');
-  await signIn(device, account.email);
+  await submitSignIn(device, account.email);
 
   await waitForBackup(device);
   expect(await listRecords(device.database, 'measurement')).toHaveLength(25);
@@ -191,7 +184,7 @@ test('at sign-in the account’s settings win over newer ones on the device', as
   await device.pressControl('Save name');
 
   await device.pressControl('Sign in');
-  await signIn(device, account.email);
+  await submitSignIn(device, account.email);
 
   await expect(device.getText('Maple Hill')).toBeVisible();
 });
@@ -217,7 +210,7 @@ test('the recovery code of a new account brings the garden back after sign-out',
   await device.pressControl('I have saved it');
   await device.pressControl('Settings', 'tab');
   await device.pressControl('Sign out');
-  await device.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await device.pressSheetButton('Sign out');
 
   await device.pressControl('Forgot password?');
   await device.enterText('Recovery code', recoveryCode.toLowerCase());

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { buildMeasurement, buildPlant, buildPumpkin } from '@dev/testing/builders';
 
 import { dragChart, getChart } from './support/charts';
+import { shareFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { launchWithCachedPro } from './support/pro';
 import { bertha, moose, sampleGarden } from './support/sampleGarden';
@@ -75,11 +74,8 @@ test('the highest value of a line lies at the top of the plot', async ({ device 
 
 test('the shared file has the orange of the photo at its centre', async ({ device, page }) => {
   await launchWithPumpkinPhoto(device);
-  const download = page.waitForEvent('download');
 
-  await device.pressControl('Share picture');
-
-  const bytes = await readFile(await (await download).path());
+  const bytes = await shareFile(device, 'Share picture');
   const [red, green, blue] = await readCenterPixel(device, bytes);
   expect([red, green, blue]).toEqual([expect.closeTo(255, -1), expect.closeTo(138, -1), expect.closeTo(43, -1)]);
 });

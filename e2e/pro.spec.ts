@@ -1,9 +1,9 @@
 import { getLeaderboard } from '@/lib/api/leaderboardApi';
 import { buildPlant, buildPumpkin, buildSeed } from '@dev/testing/builders';
 
-import { createAccount, PASSWORD, type TestAccount } from './support/accounts';
+import { confirmDataDeletion, submitSignIn } from './support/accountForms';
+import { createAccount, type TestAccount } from './support/accounts';
 import type { Device } from './support/device';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 /** A season in which the dev server seeds no entries. */
@@ -46,9 +46,7 @@ test('acceptance 6: Pro that was bought on one device is restored on another', a
 
   await secondDevice.pressControl('Restore purchase');
   await secondDevice.pressControl(/^Sign in/);
-  await secondDevice.enterText('E-mail', account.email);
-  await secondDevice.enterText('Password', PASSWORD);
-  await secondDevice.pressControl('Sign in');
+  await submitSignIn(secondDevice, account.email);
   await secondDevice.pressControl(/^Seeds:/);
 
   await expect(secondDevice.getText('No seeds yet')).toBeVisible();
@@ -57,8 +55,7 @@ test('acceptance 6: Pro that was bought on one device is restored on another', a
 test('Pro is restored from the store after Delete my data', async ({ device }) => {
   await buyPro(device, await createAccount());
   await device.launchApp('/delete-data');
-  await device.enterText('Type DELETE to confirm', 'DELETE');
-  await device.pressControl('Delete everything');
+  await confirmDataDeletion(device);
   await device.pressControl('Start without an account');
   await device.pressControl('Pro', 'tab');
   await expect(device.getText(/Pay once/)).toBeVisible();
@@ -71,7 +68,7 @@ test('Pro is restored from the store after Delete my data', async ({ device }) =
 
 test('Pro survives a restart without the server', async ({ device }) => {
   await buyPro(device, await createAccount());
-  await device.page.route(`${API_URL}/**`, (route) => route.abort());
+  await device.blockApiRequests();
 
   await device.launchApp('/pro');
 
@@ -117,7 +114,7 @@ test('deleting a published pumpkin offline withdraws its entry at the next sync'
   await device.setOffline(true);
   await device.pressControl('Delete pumpkin');
   await expect(device.getText(/Moose will be withdrawn from the leaderboard/)).toBeVisible();
-  await device.page.getByRole('dialog').getByRole('button', { name: 'Delete pumpkin' }).click();
+  await device.pressSheetButton('Delete pumpkin');
   await device.page.getByRole('heading', { name: plant.name }).waitFor();
   expect(await countOwnEntries(account)).toBe(1);
 

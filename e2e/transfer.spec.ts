@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { zSyncResponse } from '@/lib/api/generated/zod.gen';
+import { exchangeChanges } from '@/lib/api/syncApi';
 import { listAllRecords } from '@/lib/repositories/allRecords';
 import { buildPhoto } from '@dev/testing/builders';
 
@@ -35,8 +35,7 @@ async function openExportOfEveryEntity(device: Device) {
 }
 
 async function countLiveServerRecords({ api }: TestAccount) {
-  const body = { since: null, changes: [] };
-  const { changes } = await api.sendRequest({ method: 'POST', path: '/sync', body, responseSchema: zSyncResponse });
+  const { changes } = await exchangeChanges(api, { since: null, changes: [] });
   return changes.filter(({ deleted, entityType }) => !deleted && entityType !== 'settings').length;
 }
 
@@ -91,10 +90,7 @@ test('records restored from a backup win over their tombstones on the server', a
   await expect.poll(() => countLiveServerRecords(account)).toBe(12);
   await device.launchApp(`/plants/${JSON.parse(backup).records.plant[0].id}/edit`);
   await device.pressControl('Delete plant');
-  await device.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Delete/ })
-    .click();
+  await device.pressSheetButton('Delete plant');
   await expect.poll(() => countLiveServerRecords(account)).toBe(6);
 
   await device.launchApp('/import');

@@ -1,9 +1,9 @@
 import { FAKE_SESSIONS } from '@dev/fakes/fakeSessions';
 import { buildMeasurement, buildPhoto, buildPlant } from '@dev/testing/builders';
 
+import { confirmDataDeletion, submitSignIn } from '../support/accountForms';
 import { createAccount, PASSWORD } from '../support/accounts';
 import type { Device } from '../support/device';
-import { API_URL } from '../support/environment';
 import { bertha, northPlot } from '../support/sampleGarden';
 import { defineScene } from '../support/scene';
 
@@ -19,7 +19,7 @@ const invalidRecords = {
 };
 
 async function launchWithoutServer(device: Device, url: string, session = FAKE_SESSIONS.signedIn) {
-  await device.page.route(`${API_URL}/**`, (route) => route.abort());
+  await device.blockApiRequests();
   await device.launchApp(url, { records, account: { session } });
 }
 
@@ -27,9 +27,7 @@ defineScene('account-sign-in', (device) => device.launchApp('/', { isFreshInstal
 
 defineScene('account-sign-in-refused', async (device) => {
   await device.launchApp('/sign-in');
-  await device.enterText('E-mail', 'nobody@example.com');
-  await device.enterText('Password', PASSWORD);
-  await device.pressControl('Sign in');
+  await submitSignIn(device, 'nobody@example.com');
   await device.getText('don’t match').waitFor();
 });
 
@@ -56,9 +54,7 @@ defineScene('account-display-name', (device) => device.launchApp('/display-name'
 defineScene('account-merge-sheet', async (device) => {
   const { email } = await createAccount();
   await device.launchApp('/sign-in', { account: { session: FAKE_SESSIONS.expired } });
-  await device.enterText('E-mail', email);
-  await device.enterText('Password', PASSWORD);
-  await device.pressControl('Sign in');
+  await submitSignIn(device, email);
   await device.page.getByRole('dialog').waitFor();
 });
 
@@ -111,7 +107,6 @@ defineScene('account-delete-data-expired', (device) =>
 
 defineScene('account-delete-data-offline', async (device) => {
   await launchWithoutServer(device, '/delete-data');
-  await device.enterText('Type DELETE to confirm', 'DELETE');
-  await device.pressControl('Delete everything');
+  await confirmDataDeletion(device);
   await device.getText('needs a connection').waitFor();
 });

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { signIn, signUp } from '@/lib/api/accountApi';
 import { createApiClient, type ApiClient } from '@/lib/api/apiClient';
+import { verifyReceipt } from '@/lib/api/entitlementApi';
 import type { AuthTokens } from '@/lib/api/generated/types.gen';
-import { zEntitlement } from '@/lib/api/generated/zod.gen';
 import { createHttpTransport } from '@/lib/api/httpTransport';
 import type { Session } from '@/lib/api/sessionStorage';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
@@ -35,10 +35,7 @@ async function buildTestAccount(email: string, { userId, accessToken, refreshTok
 export async function createAccount({ isPro = false } = {}): Promise<TestAccount> {
   const email = `grower-${randomUUID().slice(0, 8)}@example.com`;
   const account = await buildTestAccount(email, await signUp(createNodeApiClient(), { email, password: PASSWORD }));
-  if (isPro) {
-    const body = { billingProvider: 'apple', receipt: `dev:${randomUUID()}` };
-    await account.api.sendRequest({ method: 'POST', path: '/entitlement/verify', body, responseSchema: zEntitlement });
-  }
+  if (isPro) await verifyReceipt(account.api, { billingProvider: 'apple', receipt: `dev:${randomUUID()}` });
   return account;
 }
 

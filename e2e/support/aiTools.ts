@@ -45,9 +45,7 @@ async function drawYardstickPhoto(device: Device) {
 
 export async function chooseYardstickPhoto(device: Device) {
   const buffer = await drawYardstickPhoto(device);
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.pressControl('Choose from gallery');
-  await (await fileChooser).setFiles({ name: 'pumpkin.jpg', mimeType: 'image/jpeg', buffer });
+  await device.pickFiles('Choose from gallery', [{ name: 'pumpkin.jpg', mimeType: 'image/jpeg', buffer }]);
 }
 
 /** `pointsByHandle` is in image coordinates. */

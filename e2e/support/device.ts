@@ -63,6 +63,22 @@ export class Device {
     await this.page.getByRole(role, { name, exact: true }).click();
   }
 
+  /** For a sheet's button that has the same name as the one which opened the sheet. */
+  async pressSheetButton(name: string) {
+    await this.page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+
+  /** Presses a button that opens the system's picker, and selects `files` in it. */
+  async pickFiles(buttonName: string, files: { name: string; mimeType: string; buffer: Buffer }[]) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressControl(buttonName)]);
+    await fileChooser.setFiles(files);
+  }
+
+  /** Fails every request to the API. Unlike with setOffline, the app can still be launched. */
+  async blockApiRequests() {
+    await this.page.route(`${API_URL}/**`, (route) => route.abort());
+  }
+
   async enterText(label: string, text: string) {
     await this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }

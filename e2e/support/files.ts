@@ -9,9 +9,7 @@ export function readBackupFixture() {
 
 /** Picks a file on the Import screen. */
 export async function chooseFile(device: Device, name: string, content: string | Buffer) {
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.pressControl('Choose a file');
-  await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  await device.pickFiles('Choose a file', [{ name, mimeType: 'text/plain', buffer: Buffer.from(content) }]);
 }
 
 /** Presses a share button and returns the bytes of the download that replaces the share sheet. */

@@ -60,12 +60,9 @@ export async function drawPatchPhoto({ page }: Device, options: PatchPhotoOption
   return Buffer.from(dataUri.split(',')[1], 'base64');
 }
 
-/** Presses Add photo, and answers the gallery with `images`. */
+/** Presses Add photo, and selects `images` in the gallery. */
 export async function addGalleryPhotos(device: Device, images: Buffer[]) {
+  const files = images.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer }));
   await device.pressControl('Add photo');
-  const fileChooser = device.page.waitForEvent('filechooser');
-  await device.pressControl('Choose from gallery');
-  await (
-    await fileChooser
-  ).setFiles(images.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
+  await device.pickFiles('Choose from gallery', files);
 }

@@ -1,6 +1,6 @@
 import type { Device } from './device';
 
-const STEP_WIDTH = 13;
+export const TAPE_STEP_WIDTH = 13;
 /** A drag starts after the pointer has moved this far. */
 const ACTIVATION_DISTANCE = 5;
 
@@ -18,6 +18,6 @@ export async function dragTape({ page }: Device, dimensionName: string, stepCoun
   const dragStartX = x + width / 2 - ACTIVATION_DISTANCE;
   await page.mouse.down();
   await page.mouse.move(dragStartX, y + height / 2);
-  await page.mouse.move(dragStartX - stepCount * STEP_WIDTH, y + height / 2, { steps: stepCount });
+  await page.mouse.move(dragStartX - stepCount * TAPE_STEP_WIDTH, y + height / 2, { steps: stepCount });
   await page.mouse.up();
 }
