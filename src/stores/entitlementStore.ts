@@ -1,19 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { Entitlement } from '@/lib/api/generated/types.gen';
+
+import { createPersistOptions } from './persistOptions';
 
 const FREE_ENTITLEMENT: Entitlement = { pro: false, purchaseId: null, purchasedAt: null };
 
 /** The server's last answer, cached so that Pro works offline. */
 export const useEntitlementStore = create<Entitlement>()(
-  persist(() => FREE_ENTITLEMENT, {
-    name: 'overtop.entitlement',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => FREE_ENTITLEMENT, createPersistOptions('overtop.entitlement')),
 );
 
 export function useIsPro(): boolean {

@@ -1,9 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { LeaderboardPage, OwnLeaderboardEntry } from '@/lib/api/generated/types.gen';
 import type { Timestamp } from '@/lib/domain/records';
+
+import { createPersistOptions } from './persistOptions';
 
 const MAX_CACHED_PAGE_COUNT = 8;
 
@@ -28,12 +29,7 @@ interface LeaderboardCache {
 const EMPTY_CACHE: LeaderboardCache = { pages: [], ownEntries: [] };
 
 export const useLeaderboardStore = create<LeaderboardCache>()(
-  persist(() => EMPTY_CACHE, {
-    name: 'overtop.leaderboard',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => EMPTY_CACHE, createPersistOptions('overtop.leaderboard')),
 );
 
 export function isSameFilter(first: LeaderboardFilter, second: LeaderboardFilter): boolean {

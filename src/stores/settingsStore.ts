@@ -1,8 +1,7 @@
 import { DEFAULT_FORMULA_ID, type FormulaId } from '@common/weightFormula';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
 import type { LengthUnit } from '@/lib/domain/length';
@@ -10,6 +9,7 @@ import { calculateNextUpdatedAt } from '@/lib/domain/recordVersion';
 import type { UnitSystem } from '@/lib/domain/weight';
 import { pickSyncedSettings, type SettingsReplica, type SettingsVersion } from '@/lib/sync/settingsRecord';
 
+import { createPersistOptions } from './persistOptions';
 import { useSyncStatusStore } from './syncStatusStore';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
@@ -48,12 +48,7 @@ function getDefaultSettings(): SettingsState {
 }
 
 export const useSettingsStore = create<SettingsState>()(
-  persist(getDefaultSettings, {
-    name: 'overtop.settings',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(getDefaultSettings, createPersistOptions('overtop.settings')),
 );
 
 function createPendingVersion(previous: SettingsVersion | null): SettingsVersion {

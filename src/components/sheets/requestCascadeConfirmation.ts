@@ -1,5 +1,5 @@
 import type { Formatter } from '@/lib/format/formatter';
-import { joinWithAnd } from '@/lib/format/text';
+import { joinSentences, joinWithAnd } from '@/lib/format/text';
 import type { DependentCounts } from '@/lib/repositories/deleteCascade';
 
 import { requestConfirmation } from './requestConfirmation';
@@ -34,7 +34,7 @@ export function requestCascadeConfirmation(
   ];
   return requestConfirmation({
     title: `Delete ${name}?`,
-    message: sentences.filter(Boolean).join(' '),
+    message: joinSentences(sentences),
     confirmLabel,
     cancelLabel: 'Keep it',
     isDestructive: true,

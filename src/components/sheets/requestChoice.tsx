@@ -60,3 +60,11 @@ export function requestChoice<Value>({
     renderContent: (closeSheet) => <OptionList options={options} selectedValue={selectedValue} onChoose={closeSheet} />,
   });
 }
+
+/** Like requestChoice, but resolves with an only option without showing a sheet. */
+export async function requestChoiceIfSeveral<Value>(
+  title: string,
+  options: Option<Value>[],
+): Promise<Value | undefined> {
+  return options.length === 1 ? options[0]?.value : requestChoice({ title, options });
+}

@@ -18,3 +18,8 @@ export function joinWithAnd(items: string[]): string {
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Joins the sentences that are present. */
+export function joinSentences(sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

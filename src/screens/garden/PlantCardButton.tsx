@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 
-import { requestChoice } from '@/components/sheets/requestChoice';
+import { requestChoiceIfSeveral } from '@/components/sheets/requestChoice';
 import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PlantSummary } from '@/lib/domain/pumpkinSummary';
@@ -21,8 +21,7 @@ export function PlantCardButton({ summary: { plant, pumpkins } }: { summary: Pla
     }));
 
   async function openMeasurementForm(): Promise<void> {
-    const pumpkinId =
-      options.length === 1 ? options[0]?.value : await requestChoice({ title: 'Which pumpkin?', options });
+    const pumpkinId = await requestChoiceIfSeveral('Which pumpkin?', options);
     if (pumpkinId) router.navigate(`/pumpkins/${pumpkinId}/measure`);
   }
 

@@ -7,7 +7,7 @@ import { PRO_FEATURES } from '@/components/pro/proFeatures';
 import { ProOffer } from '@/components/pro/ProOffer';
 import { ProStatement } from '@/components/pro/ProStatement';
 import { PurchaseButtons } from '@/components/pro/PurchaseButtons';
-import { requestChoice } from '@/components/sheets/requestChoice';
+import { requestChoiceIfSeveral } from '@/components/sheets/requestChoice';
 import { requestConfirmation } from '@/components/sheets/requestConfirmation';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
@@ -43,7 +43,7 @@ async function chooseSubjectId(noun: ToolSubject, plants: PlantSummary[]): Promi
     if (isConfirmed) router.navigate('/');
     return undefined;
   }
-  return options.length === 1 ? options[0]?.value : requestChoice({ title: `Which ${noun}?`, options });
+  return requestChoiceIfSeveral(`Which ${noun}?`, options);
 }
 
 function UnlockedHub(): ReactElement {

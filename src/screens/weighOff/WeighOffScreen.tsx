@@ -17,6 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import type { Pumpkin, ResultType } from '@/lib/domain/records';
 import { findLastEstimate, getResultType } from '@/lib/domain/weighOff';
 import { RESULT_TYPE_LABELS } from '@/lib/format/pumpkinLabels';
+import { joinSentences } from '@/lib/format/text';
 import { updateWithMilestones } from '@/lib/repositories/milestoneRepository';
 import type { PumpkinHistory } from '@/lib/repositories/pumpkinRepository';
 import { updateRecord } from '@/lib/repositories/recordWrites';
@@ -63,7 +64,7 @@ function WeighOffForm({ pumpkin, measurements }: PumpkinHistory): ReactElement {
       `${pumpkin.label} goes back to picked, and keeps its measurements.`,
       describeDeletion([pumpkin]),
     ];
-    const isConfirmed = await requestDeletion('weigh-off', sentences.filter(Boolean).join(' '));
+    const isConfirmed = await requestDeletion('weigh-off', joinSentences(sentences));
     if (!isConfirmed) return;
     await updateRecord(database, 'pumpkin', pumpkin.id, {
       status: 'picked',
