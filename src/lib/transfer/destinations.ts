@@ -48,7 +48,7 @@ export function findDestination(
     isPossiblePlant(garden.plantsById.get(plantId), series),
   );
   const importedMatches = matchingPumpkins.filter((pumpkin) => importedPumpkins.includes(pumpkin));
-  const bestPumpkins = [importedMatches, matchingPumpkins, importedPumpkins].find(({ length }) => length > 0);
+  const bestPumpkins = [importedMatches, matchingPumpkins, importedPumpkins].find((pumpkins) => pumpkins.length > 0);
   if (bestPumpkins) return getOnlyId(bestPumpkins);
 
   const plants = [...garden.plantsById.values()].filter((plant) => isPossiblePlant(plant, series));

@@ -41,8 +41,10 @@ interface BackupProps {
 }
 
 function describeEntityPlan(plan: EntityPlan, { formatNumber }: Formatter): string {
-  const describeRecords = ({ length }: unknown[], outcome: string): string | false =>
-    length > 0 && `${formatNumber(length)} ${outcome}`;
+  function describeRecords(records: unknown[], outcome: string): string | false {
+    return records.length > 0 && `${formatNumber(records.length)} ${outcome}`;
+  }
+
   return joinDetails([
     describeRecords(plan.added, 'new'),
     describeRecords(plan.restored, 'to restore'),

@@ -33,10 +33,10 @@ import { EntryText } from './EntryText';
 function describeDeletion({ photos, plantId }: WithPhotos<JournalEntry>, { formatCount }: Formatter): string {
   const warning = 'You cannot undo this.';
   if (photos.length === 0) return warning;
-  const photoCount = formatCount(photos.length, 'photo');
+  const photoCountText = formatCount(photos.length, 'photo');
   return plantId === null
-    ? `This also deletes ${photoCount}. ${warning}`
-    : `The plant’s gallery keeps its ${photoCount}. ${warning}`;
+    ? `This also deletes ${photoCountText}. ${warning}`
+    : `The plant’s gallery keeps its ${photoCountText}. ${warning}`;
 }
 
 function EntryDetail({ entry }: { entry: WithPhotos<JournalEntry> }): ReactElement {

@@ -39,7 +39,7 @@ export function EventFilter({ season, event, onChange }: EventFilterProps): Reac
     if (value !== null) return onChange(value);
     const chosenEvent = await requestSearchedChoice('Events', {
       searchLabel: 'Search events',
-      searchOptions: (searchText) => filterByWords(eventNames, searchText, String).map(toOption),
+      searchOptions: (searchText) => filterByWords(eventNames, searchText, (eventName) => eventName).map(toOption),
     });
     if (chosenEvent !== undefined) onChange(chosenEvent);
   }

@@ -32,9 +32,21 @@ interface TapeRowProps extends TapeEntry {
   onSubmit?: () => void;
 }
 
-export const TapeRow = memo(function TapeRow(props: TapeRowProps): ReactElement {
-  const { dimension, lengthIn, typedText, isTouched, previousLengthIn, error, isActive, autoFocus, inputRef } = props;
-  const { onActivate, onChangeText, onChangeLength, onSubmit } = props;
+export const TapeRow = memo(function TapeRow({
+  dimension,
+  lengthIn,
+  typedText,
+  isTouched,
+  previousLengthIn,
+  error,
+  isActive,
+  autoFocus,
+  inputRef,
+  onActivate,
+  onChangeText,
+  onChangeLength,
+  onSubmit,
+}: TapeRowProps): ReactElement {
   const styles = useStyles();
   const { formatLength, formatLengthChange, formatLengthInput, lengthUnit } = useFormatter();
   const { name, abbreviation } = DIMENSION_LABELS[dimension];

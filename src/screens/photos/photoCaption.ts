@@ -22,8 +22,9 @@ export function describePhoto(photo: Photo, collection: PhotoCollection, formatt
   const subject = findPhotoSubject(photo, collection.pumpkins);
   if (!subject) {
     const sowDate = collection.plant?.sowDate;
-    const age = sowDate && sowDate < date && formatter.formatCount(countDaysBetween(sowDate, date), 'day');
-    return { weightText: null, details: joinDetails([getCollectionName(collection), age && `${age} after sowing`]) };
+    const ageDays = sowDate ? countDaysBetween(sowDate, date) : 0;
+    const ageText = ageDays > 0 && `${formatter.formatCount(ageDays, 'day')} after sowing`;
+    return { weightText: null, details: joinDetails([getCollectionName(collection), ageText]) };
   }
 
   const { pumpkin, ageDays, measurement } = subject;

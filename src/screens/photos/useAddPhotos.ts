@@ -26,5 +26,6 @@ export function useAddPhotos(owner: PhotoOwner): AsyncAction<[]> {
     playSuccessHaptic();
   }, PHOTO_SAVE_FAILURE_MESSAGE);
 
+  // The action itself is also pending while the source sheet is open, when no spinner should show.
   return { runAction, isPending: isPicking };
 }
