@@ -131,7 +131,7 @@ describe('errors', () => {
   });
 
   it.each([
-    ['P3,2026-09-02,150,100,90', 'The date 2026-09-02 is in the future.'],
+    ['P3,2026-09-02,150,100,90', 'The date 2 September 2026 is in the future.'],
     ['P3,2026-02-30,150,100,90', '“2026-02-30” is not a calendar date. Write it like 2026-08-25.'],
     ['P3,2026-08-06T04:15Z,150,100,90', '“2026-08-06T04:15Z” is not a calendar date. Write it like 2026-08-25.'],
     ['Total,,270.5,180.25,165', 'The date is missing.'],
@@ -179,7 +179,7 @@ describe('errors', () => {
   it("rejects a date before the row's pollination date", () => {
     const { errors } = parseLines(`${HEADER},Pollinated`, 'P1,2026-06-19,20,15,15,2026-06-20');
 
-    expect(errors).toEqual([{ rowNumber: 2, message: 'The date 2026-06-19 is before pollination on 2026-06-20.' }]);
+    expect(errors).toEqual([{ rowNumber: 2, message: 'The date 19 June 2026 is before pollination on 20 June 2026.' }]);
   });
 
   it('rejects a row whose unit contradicts the header', () => {

@@ -142,7 +142,9 @@ it("reports a row from before the stored pumpkin's pollination", async () => {
 
   const [plan] = await planText(`${HEADER}\nP1,2026-06-19,20,15,15`);
 
-  expect(plan.errors).toEqual([{ rowNumber: 2, message: 'The date 2026-06-19 is before pollination on 2026-06-20.' }]);
+  expect(plan.errors).toEqual([
+    { rowNumber: 2, message: 'The date 19 June 2026 is before pollination on 20 June 2026.' },
+  ]);
 });
 
 it('reports the second of two rows that are sent to one pumpkin and day', async () => {

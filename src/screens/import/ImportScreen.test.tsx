@@ -51,7 +51,7 @@ it('writes nothing before the grower confirms', async () => {
 it('lists an error with its row number', async () => {
   await openFile(`${VALID_FILE}\nP1,2026-08-12,152,100,90`);
 
-  for (const text of ['Row 3', 'The date 2026-08-12 is in the future.']) {
+  for (const text of ['Row 3', 'The date 12 August 2026 is in the future.']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
