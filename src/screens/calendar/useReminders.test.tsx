@@ -6,9 +6,11 @@ import { createNotifications } from '@/lib/platform/notifications';
 import { buildCareTask } from '@dev/testing/builders';
 import { enterText, pressControl, renderApp, settleApp } from '@dev/testing/renderApp';
 
-// These tests run the real adapter, and replace only the functions of the library under it.
+// These tests run the real adapter, and replace only the functions of the library under it. Its enums come from their
+// own files, because its index loads Android native modules that jest-expo does not mock.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   cancelScheduledNotificationAsync: jest.fn(async (identifier) => mockPendingRequests.delete(identifier)),
   clearLastNotificationResponse: jest.fn(),
