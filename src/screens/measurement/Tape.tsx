@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -35,6 +35,8 @@ export function Tape({ label, lengthIn, previousLengthIn, unit, isActive, onChan
   const maxStep = Math.floor(convertToSteps(MAX_LENGTH_IN));
   const valuePosition = clampNumber(convertToSteps(lengthIn ?? DEFAULT_LENGTH_IN), minStep, maxStep);
 
+  // The scale extends beyond both edges, so it can follow in a render after the one that updates the estimate.
+  const scaleCenterStep = useDeferredValue(Math.round(valuePosition));
   const position = useSharedValue(valuePosition);
   /** The step under the needle during a drag, and null otherwise. */
   const draggedStep = useSharedValue<number | null>(null);
@@ -89,7 +91,7 @@ export function Tape({ label, lengthIn, previousLengthIn, unit, isActive, onChan
         <View aria-hidden style={[styles.tape, isActive && styles.activeTape]}>
           <Animated.View style={[styles.scale, scalePosition]}>
             <TapeScale
-              centerStep={Math.round(valuePosition)}
+              centerStep={scaleCenterStep}
               markerStep={previousLengthIn === null ? null : convertToSteps(previousLengthIn)}
               visibleWidth={width}
               unit={unit}

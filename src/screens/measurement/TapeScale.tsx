@@ -54,7 +54,13 @@ const SegmentLabel = memo(function SegmentLabel({ segmentIndex, unit, color }: S
 });
 
 /** The marks and numbers around centerStep, positioned from step 0 at the left edge of the parent. */
-export function TapeScale({ centerStep, markerStep, visibleWidth, unit, color }: TapeScaleProps): ReactElement {
+export const TapeScale = memo(function TapeScale({
+  centerStep,
+  markerStep,
+  visibleWidth,
+  unit,
+  color,
+}: TapeScaleProps): ReactElement {
   const markColor = useColors()[color];
   const halfSegmentCount = Math.ceil(visibleWidth / 2 / SEGMENT_WIDTH) + OVERSCAN_SEGMENT_COUNT;
   const firstSegmentIndex = Math.max(0, Math.round(centerStep / STEPS_PER_SEGMENT) - halfSegmentCount);
@@ -79,7 +85,7 @@ export function TapeScale({ centerStep, markerStep, visibleWidth, unit, color }:
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marks: { position: 'absolute', top: 0 },
