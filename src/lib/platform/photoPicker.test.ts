@@ -13,13 +13,13 @@ jest.mock('expo-image-picker', () => ({
 // e2e/photos.spec.ts covers the real decoding, reduction and encoding.
 jest.mock('expo-image-manipulator', () => {
   const size = { width: 800, height: 600 };
-  function manipulate(uri) {
+  function createContext(uri) {
     const image = { ...size, release: jest.fn(), saveAsync: async () => ({ ...size, uri: `reduced-${uri}` }) };
     const renderAsync = () =>
       uri === 'corrupt.jpg' ? Promise.reject(new Error('decoding failed')) : Promise.resolve(image);
     return { renderAsync, resize: () => ({ renderAsync }), release: jest.fn() };
   }
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: createContext } };
 });
 
 const asset = { uri: 'original.jpg', exif: { DateTimeOriginal: '2026:07:04 18:30:05', FocalLenIn35mmFilm: 26 } };

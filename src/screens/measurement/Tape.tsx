@@ -116,6 +116,6 @@ const useStyles = createStylesHook((colors) =>
     scale: { height: TAPE_HEIGHT },
     needle: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
     needleHead: { width: 14, height: 14, borderRadius: 7, backgroundColor: colors.text },
-    needleStem: { width: 4, height: 24, marginTop: -3, borderRadius: 2, backgroundColor: colors.text },
+    needleStem: { width: 4, height: 21, marginTop: -3, borderRadius: 2, backgroundColor: colors.text },
   }),
 );
