@@ -7,6 +7,8 @@ import { drawPhoto } from './testing/drawnPhotos';
 const healthyLeaf = await drawPhoto('healthyLeaf');
 const powderyLeaf = await drawPhoto('powderyLeaf');
 const mug = await drawPhoto('mug');
+const greenWall = await drawPhoto('greenWall');
+const windowBlind = await drawPhoto('windowBlind');
 
 function requestDiagnosis(client, images, text?) {
   const form = new FormData();
@@ -55,6 +57,8 @@ describe('POST /ai/diagnose', () => {
 
   it.each([
     ['a photo without a plant', [mug], undefined, 'no_plant'],
+    ['a detailed photo without a plant', [windowBlind], undefined, 'no_plant'],
+    ['a featureless photo in leaf green', [greenWall], undefined, 'no_plant'],
     ['a file that is not an image', [healthyLeaf, new File(['leaf'], 'leaf.jpg')], undefined, 'invalid_image'],
     ['no photo', [], 'white powder', 'invalid_request'],
     ['four photos', [mug, mug, mug, mug], undefined, 'invalid_request'],

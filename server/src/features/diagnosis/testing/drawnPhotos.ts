@@ -34,7 +34,19 @@ const MUG = `
   <circle cx="255" cy="165" r="32" fill="none" stroke="#2a4d9b" stroke-width="14"/>
   <rect x="130" y="100" width="120" height="140" rx="14" fill="#2a4d9b"/>`;
 
-const SCENES = { healthyLeaf: SOIL + LEAF, powderyLeaf: SOIL + LEAF + POWDER, mug: MUG };
+const GREEN_WALL = '<rect width="400" height="300" fill="#4a8a3a"/>';
+
+const WINDOW_BLIND = `
+  <rect width="400" height="300" fill="#e8e4dc"/>
+  <path d="M200 0V300" stroke="#3a3632" stroke-width="400" stroke-dasharray="6 14" transform="rotate(30 200 150)"/>`;
+
+const SCENES = {
+  healthyLeaf: SOIL + LEAF,
+  powderyLeaf: SOIL + LEAF + POWDER,
+  mug: MUG,
+  greenWall: GREEN_WALL,
+  windowBlind: WINDOW_BLIND,
+};
 
 /** Returns a 4:3 JPEG drawn in code, because the training photos may not be redistributed. */
 export async function drawPhoto(scene: keyof typeof SCENES, widthPx = 400): Promise<File> {
