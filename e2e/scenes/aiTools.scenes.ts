@@ -121,6 +121,14 @@ defineScene('doctor-long-name', async (device) => {
 });
 
 defineScene('doctor-healthy', async (device) => {
+  const diagnosis = buildDiagnosis({
+    issueId: 'healthy',
+    issue: 'Looks healthy',
+    signs: 'Evenly green leaves with no spots, powder or wilting.',
+    actions: ['Keep watering and feeding as you are.', 'Once a week, look under the oldest leaves.'],
+    suggestedTask: null,
+  });
+  await stubAiResponse(device, buildDiagnosisResult({ outcome: 'healthy', diagnoses: [diagnosis] }));
   await requestDiagnosis(device, 'healthyLeaf');
   await waitForButton(device, 'Done');
 });
